@@ -1,0 +1,20 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['**/*.test.{js,jsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/mockNativeModules.js'],
+  transform: {'^.+\\.(jsx|mjs)$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  testTimeout: 60000,
+};

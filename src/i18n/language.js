@@ -1,0 +1,9 @@
+import {getLocales} from 'react-native-localize';
+
+const SUPPORTED_LANGUAGES = ['en', 'de'];
+
+/** Returns the first supported language among the device's locales, or 'en'. */
+export function getDeviceLanguage() {
+  const locale = getLocales().find(({languageCode}) => SUPPORTED_LANGUAGES.includes(languageCode));
+  return locale?.languageCode ?? 'en';
+}

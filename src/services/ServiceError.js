@@ -1,0 +1,12 @@
+/** Failure of the push, billing or location service. */
+export class ServiceError extends Error {
+  /**
+   * @param {'unavailable' | 'denied' | 'timeout' | 'cancelled' | 'failed'} code
+   * @param {string} message
+   */
+  constructor(code, message) {
+    super(message);
+    this.name = 'ServiceError';
+    this.code = code;
+  }
+}
