@@ -1,0 +1,23 @@
+"""Alembic environment, run by `open_database` and by the `alembic` command."""
+
+from alembic import context
+
+from dryline.database import DATABASE_FILE_NAME, create_database_engine
+from dryline.devices.models import Device
+from dryline.settings import load_settings
+
+database_path = (
+    context.config.attributes.get("database_path")
+    or load_settings().data_directory / DATABASE_FILE_NAME
+)
+# Batch mode alters a table by copying and dropping it. With foreign keys enforced, the drop
+# would cascade to the rows of every table that refers to it.
+engine = create_database_engine(database_path, enforce_foreign_keys=False)
+
+try:
+    # One immediate transaction: a killed upgrade leaves no trace, and concurrent ones queue.
+    with engine.execution_options(transaction_mode="IMMEDIATE").begin() as connection:
+        context.configure(connection, target_metadata=Device.metadata, render_as_batch=True)
+        context.run_migrations()
+finally:
+    engine.dispose()
