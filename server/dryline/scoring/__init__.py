@@ -1,0 +1,1 @@
+"""The ride score and best window, as the app computes them."""

@@ -1,0 +1,2 @@
+export {computeDayScores, getScoreBand} from './dayScores';
+export {getLocalDate} from './localTime';
