@@ -1,9 +1,14 @@
-/**
- * @format
- */
+import 'react-native-get-random-values';
+import {createElement} from 'react';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {createReleaseServices} from './src/services/native';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+const services = createReleaseServices();
 
-AppRegistry.registerComponent(appName, () => App);
+function ReleaseApp() {
+  return createElement(App, {services});
+}
+
+AppRegistry.registerComponent(appName, () => ReleaseApp);
