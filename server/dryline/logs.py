@@ -1,0 +1,14 @@
+"""Logging set-up, shared by the commands and their child processes."""
+
+import logging
+
+# httpx logs the gateway URL, which can contain a password; the others log routine activity.
+VERBOSE_LOGGER_NAMES = ("alembic", "apscheduler", "httpx")
+
+
+def configure_logging() -> None:
+    logging.basicConfig(
+        level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s: %(message)s"
+    )
+    for logger_name in VERBOSE_LOGGER_NAMES:
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
