@@ -1,0 +1,99 @@
+"""Turns a store's series into the rows that the app and the alert check both score."""
+
+from collections.abc import Hashable
+from dataclasses import dataclass
+from datetime import datetime
+from itertools import compress
+
+import numpy as np
+from numpy.typing import NDArray
+from pydantic import TypeAdapter
+
+from dryline.forecasts.hazards import derive_hazards
+from dryline.forecasts.hours import build_forecast_period
+from dryline.forecasts.schemas import HourWeather
+from dryline.forecasts.store import ForecastQuery, ForecastStore
+from dryline.geocoding.place_index import PlaceIndex
+
+LAPSE_RATE_C_PER_M = 6.5 / 1000
+
+HOUR_LIST_ADAPTER = TypeAdapter(list[HourWeather])
+
+
+@dataclass(frozen=True)
+class Forecast:
+    """`hours` hold until `expires_at`, unless the store's revision changes first."""
+
+    hours: list[HourWeather]
+    expires_at: datetime
+
+
+class ForecastService:
+    def __init__(self, store: ForecastStore, place_index: PlaceIndex) -> None:
+        self._store = store
+        self._place_index = place_index
+
+    def load_forecast(
+        self, *, lat: float, lon: float, elevation_m: float | None, now: datetime
+    ) -> Forecast:
+        """Return the known hours from 48 hours before local midnight through day 10.
+
+        Raises PointNotCoveredError or ForecastStaleError.
+        """
+        time_zone = self._place_index.find_time_zone(lat=lat, lon=lon)
+        period = build_forecast_period(now.astimezone(time_zone).date(), time_zone)
+        query = ForecastQuery(lat=lat, lon=lon, elevation_m=elevation_m, period=period, now=now)
+        series = self._store.load_series(query)
+        return Forecast(
+            hours=_build_hours(series.records, query),
+            expires_at=min(series.expires_at, period.next_midnight),
+        )
+
+    def load_hours(
+        self, *, lat: float, lon: float, elevation_m: float | None, now: datetime
+    ) -> list[HourWeather]:
+        """Return the hours of `load_forecast`, for callers that cache nothing."""
+        return self.load_forecast(lat=lat, lon=lon, elevation_m=elevation_m, now=now).hours
+
+    def get_revision(self) -> Hashable:
+        return self._store.get_revision()
+
+    def get_latest_run_time(self) -> datetime | None:
+        return self._store.get_latest_run_time()
+
+
+def _build_hours(records: NDArray[np.void], query: ForecastQuery) -> list[HourWeather]:
+    # Hazards come from the rounded values, so that a row never contradicts its own hazards.
+    temp_c = _round_temperature(_correct_temperature(records, query.elevation_m))
+    gust_kph = np.maximum(records["gust_kph"], records["wind_kph"]).round(1)
+    precip_mm = np.where(records["is_known"], records["precip_mm"], 0).round(2)
+    columns = {
+        "time": query.period.local_times,
+        "tempC": temp_c.tolist(),
+        "windKph": records["wind_kph"].round(1).tolist(),
+        "gustKph": gust_kph.tolist(),
+        "windDeg": (records["wind_deg"].round().astype(int) % 360).tolist(),
+        "precipMm": precip_mm.tolist(),
+        "chanceRain": records["chance_rain"].round().astype(int).tolist(),
+        "cloudPct": records["cloud_pct"].round().astype(int).tolist(),
+        "isDay": records["is_day"].tolist(),
+        "hazards": derive_hazards(temp_c=temp_c, gust_kph=gust_kph, precip_mm=precip_mm),
+    }
+    known_rows = compress(zip(*columns.values(), strict=True), records["is_known"])
+    return HOUR_LIST_ADAPTER.validate_python(
+        [dict(zip(columns, row, strict=True)) for row in known_rows]
+    )
+
+
+def _correct_temperature(
+    records: NDArray[np.void], elevation_m: float | None
+) -> NDArray[np.float64]:
+    """Move the temperature from the model's smoothed terrain to `elevation_m`."""
+    if elevation_m is None:
+        return records["temp_c"]
+    return records["temp_c"] - (elevation_m - records["terrain_elevation_m"]) * LAPSE_RATE_C_PER_M
+
+
+def _round_temperature(temp_c: NDArray[np.float64]) -> NDArray[np.float64]:
+    # Adding zero turns -0.0 into 0.0.
+    return temp_c.round(1) + 0.0
