@@ -1,0 +1,37 @@
+"""Schema of the place index. The file is derived data: it is rebuilt, never migrated."""
+
+from sqlalchemy import Column, Double, Index, Integer, MetaData, Table, Text
+
+metadata = MetaData()
+
+places = Table(
+    "places",
+    metadata,
+    Column("id", Integer, primary_key=True),
+    Column("name", Text, nullable=False),
+    Column("region", Text, nullable=False),
+    Column("country", Text, nullable=False),
+    Column("lat", Double, nullable=False),
+    Column("lon", Double, nullable=False),
+    Column("elevation_m", Integer),
+    Column("catalog_id", Text),
+    Column("time_zone", Text, nullable=False),
+    # Normalized words of the name, region and country, separated by spaces.
+    Column("keywords", Text, nullable=False),
+    # The position on the unit sphere, where the poles and longitude 180 are not special cases.
+    Column("x", Double, nullable=False),
+    Column("y", Double, nullable=False),
+    Column("z", Double, nullable=False),
+    Index("places_by_position", "z", "x", "y"),
+)
+
+search_keys = Table(
+    "search_keys",
+    metadata,
+    Column("key", Text, primary_key=True),
+    # Part of the primary key so that the rows of one key are stored in ranking order.
+    Column("exact_score", Integer, primary_key=True),
+    Column("place_id", Integer, primary_key=True),
+    Column("prefix_score", Integer, nullable=False),
+    sqlite_with_rowid=False,
+)
