@@ -1,0 +1,25 @@
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {selectAllDays} from './daySelectors';
+
+const selectIsLockedByDate = createSelector(
+  [selectAllDays],
+  days => {
+    const isLockedByDate = {};
+    for (const {date, isLocked} of days) {
+      isLockedByDate[date] = isLocked && (isLockedByDate[date] ?? true);
+    }
+    return isLockedByDate;
+  },
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+/**
+ * Returns the dates of all destinations, which differ across time zones, in order. A date is
+ * locked if it is locked for every destination that has it.
+ */
+export const selectComparisonDates = createSelector([selectIsLockedByDate], isLockedByDate =>
+  Object.keys(isLockedByDate)
+    .sort()
+    .map(date => ({date, isLocked: isLockedByDate[date]})),
+);
