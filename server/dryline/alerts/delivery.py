@@ -9,13 +9,13 @@ from collections import Counter, defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from time import monotonic
 from zoneinfo import ZoneInfoNotFoundError
 
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from dryline.alerts.batches import DEVICES_PER_TRANSACTION, split_into_batches
+from dryline.alerts.clock import start_clock
 from dryline.alerts.models import AlertRecord
 from dryline.alerts.push import PushMessage, PushOutcome, PushSender
 from dryline.alerts.push_text import format_body, format_title
@@ -41,7 +41,7 @@ def deliver_alerts(
     *, session_factory: SessionFactory, push_sender: PushSender | None, now: datetime
 ) -> Counter[PushOutcome]:
     """Push every due alert and count the outcomes. Without `push_sender`, alerts stay pending."""
-    start_seconds = monotonic()
+    get_current_time = start_clock(now)
     outcome_counts: Counter[PushOutcome] = Counter()
     drop_expired_alerts(session_factory=session_factory, now=now)
     if push_sender is None:
@@ -51,8 +51,7 @@ def deliver_alerts(
         due_device_ids = select(AlertRecord.device_id).where(_is_due(now))
         device_ids = _list_reachable_device_ids(session, Device.id.in_(due_device_ids), now)
     for batch in split_into_batches(device_ids, DEVICES_PER_TRANSACTION):
-        # A large delivery can outlast a lease, or run into a device's quiet hours.
-        batch_time = now + timedelta(seconds=int(monotonic() - start_seconds))
+        batch_time = get_current_time()
         pushes = _lease_pushes(session_factory, batch, batch_time)
         if pushes:
             outcomes = _send_pushes(push_sender, pushes)
@@ -151,6 +150,7 @@ def _record_outcomes(
             session.execute(
                 update(AlertRecord)
                 .where(AlertRecord.device_id.in_(device_ids), AlertRecord.id.in_(alert_ids))
+                .where(IS_PENDING)
                 .values(leased_until=None, sent_at=now if outcome is PushOutcome.SENT else None)
             )
         for push in pushes_by_outcome[PushOutcome.UNREGISTERED]:

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from dryline.alerts.check import CheckSummary, run_check
+from dryline.alerts.clock import start_clock
 from dryline.alerts.delivery import deliver_alerts
 from dryline.alerts.push import PushOutcome, PushSender
 from dryline.database import SessionFactory
@@ -32,9 +33,10 @@ def run_alert_job(
     push_sender: PushSender | None,
     now: datetime,
 ) -> AlertJobSummary:
+    get_current_time = start_clock(now)
     check = run_check(session_factory=session_factory, forecast_service=forecast_service, now=now)
     outcome_counts = deliver_alerts(
-        session_factory=session_factory, push_sender=push_sender, now=now
+        session_factory=session_factory, push_sender=push_sender, now=get_current_time()
     )
     return AlertJobSummary(
         check=check,

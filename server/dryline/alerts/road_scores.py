@@ -1,4 +1,4 @@
-"""The first half of a check: each distinct point is loaded once, each road and style scored once."""
+"""The first half of a check: loads each point once, and scores each road and style once."""
 
 import logging
 from collections import Counter, defaultdict
