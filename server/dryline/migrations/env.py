@@ -2,8 +2,9 @@
 
 from alembic import context
 
-from dryline.database import DATABASE_FILE_NAME, create_database_engine
-from dryline.devices.models import Device
+import dryline.alerts.models
+import dryline.devices.models  # noqa: F401 - importing the models adds their tables to Base.metadata
+from dryline.database import DATABASE_FILE_NAME, Base, create_database_engine
 from dryline.settings import load_settings
 
 database_path = (
@@ -17,7 +18,7 @@ engine = create_database_engine(database_path, enforce_foreign_keys=False)
 try:
     # One immediate transaction: a killed upgrade leaves no trace, and concurrent ones queue.
     with engine.execution_options(transaction_mode="IMMEDIATE").begin() as connection:
-        context.configure(connection, target_metadata=Device.metadata, render_as_batch=True)
+        context.configure(connection, target_metadata=Base.metadata, render_as_batch=True)
         context.run_migrations()
 finally:
     engine.dispose()
