@@ -37,7 +37,7 @@ export function MapView({pins, isInteractive, onPinPress, style}) {
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         initialRegion={region}
-        userInterfaceStyle={isInteractive ? 'system' : 'dark'}
+        userInterfaceStyle={isInteractive ? undefined : 'dark'}
         moveOnMarkerPress={false}
         pitchEnabled={false}
         rotateEnabled={false}

@@ -8,6 +8,8 @@ const INLINE_FRAME_URLS = ['about:blank', 'about:srcdoc'];
 // The library opens URLs outside `originWhitelist` in other apps. With every origin listed,
 // `shouldStartLoad` decides instead.
 const ALL_ORIGINS = ['*'];
+// Android's view manager casts this prop to an array, and would crash on the documented string.
+const NO_DATA_DETECTORS = ['none'];
 
 // Without an `onOpenWindow` handler, Android passes the URL of a new window to other apps.
 function ignoreNewWindow() {}
@@ -61,7 +63,7 @@ export function WebView({url, onLoad, onError, style}) {
       allowFileAccess={false}
       allowsInlineMediaPlayback
       allowsLinkPreview={false}
-      dataDetectorTypes="none"
+      dataDetectorTypes={NO_DATA_DETECTORS}
       geolocationEnabled={false}
       mediaCapturePermissionGrantType="deny"
       mixedContentMode="never"
