@@ -30,6 +30,14 @@ class Grid:
     column_count: int
 
     @property
+    def north(self) -> float:
+        return self.south + (self.row_count - 1) * self.lat_step
+
+    @property
+    def east(self) -> float:
+        return normalize_longitude(self.west + (self.column_count - 1) * self.lon_step)
+
+    @property
     def cell_count(self) -> int:
         return self.row_count * self.column_count
 
@@ -80,12 +88,10 @@ class Grid:
         return rows, [column % self.column_count for column in columns]
 
     def __str__(self) -> str:
-        north = self.south + (self.row_count - 1) * self.lat_step
-        east = normalize_longitude(self.west + (self.column_count - 1) * self.lon_step)
         return (
             f"{self.row_count} × {self.column_count} cells of "
             f"{self.lat_step:g}° × {self.lon_step:g}°, "
-            f"latitude {self.south:g} to {north:g}, longitude {self.west:g} to {east:g}"
+            f"latitude {self.south:g} to {self.north:g}, longitude {self.west:g} to {self.east:g}"
         )
 
     def _find_row(self, lat: float) -> int:

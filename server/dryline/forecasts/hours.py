@@ -31,6 +31,10 @@ def from_epoch_hour(epoch_hour: int) -> datetime:
     return datetime.fromtimestamp(epoch_hour * SECONDS_PER_HOUR, UTC)
 
 
+def format_utc_time(instant: datetime) -> str:
+    return f"{instant.astimezone(UTC):%Y-%m-%d %H:%M} UTC"
+
+
 @lru_cache(maxsize=512)
 def build_forecast_period(today: date, time_zone: ZoneInfo) -> ForecastPeriod:
     # Adding days to a ZoneInfo datetime keeps its wall time across a daylight-saving change.

@@ -1,4 +1,4 @@
-"""The binary format of a cell's hourly weather."""
+"""The stored form of hourly weather: arrays with a row for each cell and a column for each hour."""
 
 from collections.abc import Sequence
 
@@ -29,17 +29,22 @@ def create_unknown_records(cell_count: int, hour_count: int) -> NDArray[np.void]
     return records
 
 
-def decode_records(
-    blobs: Sequence[bytes], *, stored_hours: range, target_hours: range
+def decode_records(blobs: Sequence[bytes], hour_count: int) -> NDArray[np.void]:
+    return np.frombuffer(b"".join(blobs), STORED_HOUR_DTYPE).reshape(len(blobs), hour_count)
+
+
+def get_known_mask(records: NDArray[np.void]) -> NDArray[np.bool_]:
+    return np.asarray(records["lead_hours"] != UNKNOWN_LEAD_HOURS)
+
+
+def align_records(
+    records: NDArray[np.void], source_hours: range, target_hours: range
 ) -> NDArray[np.void]:
-    """Return a row for each blob and a column for each of `target_hours`, stored or not."""
-    stored = np.frombuffer(b"".join(blobs), STORED_HOUR_DTYPE).reshape(
-        len(blobs), len(stored_hours)
-    )
-    records = create_unknown_records(len(blobs), len(target_hours))
-    overlap = stored[:, _slice_overlap(stored_hours, target_hours)]
-    records[:, _slice_overlap(target_hours, stored_hours)] = overlap
-    return records
+    """Return a column for each of `target_hours`. Those not in `source_hours` are unknown."""
+    aligned_records = create_unknown_records(len(records), len(target_hours))
+    overlap = records[:, _slice_overlap(source_hours, target_hours)]
+    aligned_records[:, _slice_overlap(target_hours, source_hours)] = overlap
+    return aligned_records
 
 
 def _slice_overlap(epoch_hours: range, other_hours: range) -> slice:

@@ -12,7 +12,12 @@ from sqlalchemy.orm import Session
 from dryline.errors import ForecastStaleError, PointNotCoveredError
 from dryline.forecasts.database import StoredCell, StoredGrid, create_forecast_engine
 from dryline.forecasts.hours import SECONDS_PER_HOUR, from_epoch_hour
-from dryline.forecasts.records import FIXED_POINT_SCALE, UNKNOWN_LEAD_HOURS, decode_records
+from dryline.forecasts.records import (
+    FIXED_POINT_SCALE,
+    align_records,
+    decode_records,
+    get_known_mask,
+)
 from dryline.forecasts.solar import compute_daylight
 from dryline.forecasts.store import POINT_HOUR_DTYPE, ForecastQuery, PointSeries
 
@@ -102,17 +107,15 @@ def _load_cell(
         return records
 
     # The chance of rain also counts the hour before the first and the hour after the last.
-    neighborhood = decode_records(
-        [row.records for row in rows],
-        stored_hours=grid.epoch_hours,
-        target_hours=range(epoch_hours.start - 1, epoch_hours.stop + 1),
-    )
+    padded_hours = range(epoch_hours.start - 1, epoch_hours.stop + 1)
+    decoded_records = decode_records([row.records for row in rows], len(grid.epoch_hours))
+    neighborhood = align_records(decoded_records, grid.epoch_hours, padded_hours)
     center_index = stored_indexes.index(cell_index)
     stored = neighborhood[center_index, 1:-1]
     wind_u_mps = stored["wind_u_mps"] / FIXED_POINT_SCALE
     wind_v_mps = stored["wind_v_mps"] / FIXED_POINT_SCALE
 
-    records["is_known"] = stored["lead_hours"] != UNKNOWN_LEAD_HOURS
+    records["is_known"] = get_known_mask(stored)
     records["terrain_elevation_m"] = rows[center_index].terrain_elevation_m
     records["temp_c"] = stored["temp_c"] / FIXED_POINT_SCALE
     records["wind_kph"] = np.hypot(wind_u_mps, wind_v_mps) * KPH_PER_MPS
@@ -127,7 +130,7 @@ def _load_cell(
 
 def _compute_chance_of_rain(neighborhood: NDArray[np.void]) -> NDArray[np.float64]:
     """Return the percentage of wet amounts among those known at T − 1, T and T + 1."""
-    is_known = neighborhood["lead_hours"] != UNKNOWN_LEAD_HOURS
+    is_known = get_known_mask(neighborhood)
     is_wet = is_known & (neighborhood["precip_mm"] / FIXED_POINT_SCALE >= WET_HOUR_MIN_PRECIP_MM)
     known_counts = np.convolve(is_known.sum(axis=0), np.ones(3), mode="valid")
     wet_counts = np.convolve(is_wet.sum(axis=0), np.ones(3), mode="valid")
