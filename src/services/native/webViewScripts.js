@@ -11,18 +11,20 @@ export const RESTRICT_PAGE_SCRIPT = `
   true;
 `;
 
-/** Fits and centres a document that is only an image. Pinch zoom stays available. */
+/**
+ * Fits and centres a document that is only an image. It replaces the body, because Chromium gives
+ * the original one a shadow tree that is as wide as the image file.
+ */
 export const FIT_IMAGE_SCRIPT = `
   if (document.contentType.startsWith('image/')) {
-    const viewport = document.createElement('meta');
-    viewport.name = 'viewport';
-    viewport.content = 'width=device-width, initial-scale=1, minimum-scale=1';
-    const style = document.createElement('style');
-    style.textContent =
-      'body { margin: 0; background: black !important }' +
-      'img { width: 100vw !important; height: 100vh !important; object-fit: contain;' +
-      ' display: block; background: none !important }';
-    document.body.append(viewport, style);
+    const image = document.images[0];
+    document.body = document.createElement('body');
+    document.body.innerHTML =
+      '<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1">' +
+      '<style>body { margin: 0; background: black }' +
+      'img { display: block; width: 100vw !important; height: 100vh !important;' +
+      'object-fit: contain; background: none !important }</style>';
+    document.body.append(image);
   }
   true;
 `;
