@@ -22,7 +22,7 @@ export function getScoreBand(score) {
   return bands.find(band => score >= band.minScore).name;
 }
 
-/** Whether no row is absent from the first riding hour of the day before through the last of `date`. */
+/** Whether every row exists from the previous day's first riding hour through `date`'s last. */
 function isComplete(hours, date) {
   const findIndex = (hourDate, localHour) =>
     hours.findIndex(hour => hour.localHour === localHour && hour.date === hourDate);
@@ -86,23 +86,23 @@ function scoreHoursByDate(hours, today, options) {
 }
 
 /**
- * Returns one DayScore (see docs/scoring.md) for each of the destination's dates from today through
- * the end of the forecast, padded with unscored days to `minimumDayCount`.
+ * Returns one DayScore (see docs/scoring.md) for each of the destination's dates from today on:
+ * `dayCount` days, by default through the end of the forecast. A date without rows is unscored.
  *
  * @param {object[]} hourlyWeather Rows of GET /forecast, in time order.
  * @param {{ridingStyle: 'touring'|'sport', bearingDeg: ?number, shaded: boolean, nowMs: number,
- *   computedAt?: string, minimumDayCount?: number}} options
+ *   computedAt?: string, dayCount?: number}} options
  */
 export function computeDayScores(hourlyWeather, options) {
   if (hourlyWeather.length === 0) {
     return [];
   }
-  const {nowMs, computedAt = null, minimumDayCount = 0} = options;
+  const {nowMs, computedAt = null} = options;
   const hours = hourlyWeather.map(parseHour);
   const today = getLocalDate(hourlyWeather, nowMs);
   const localNowMs = getLocalNowMs(hourlyWeather, nowMs);
   const hoursByDate = scoreHoursByDate(hours, today, options);
-  const dayCount = Math.max(countDaysBetween(today, hours.at(-1).date) + 1, minimumDayCount);
+  const dayCount = options.dayCount ?? Math.max(0, countDaysBetween(today, hours.at(-1).date) + 1);
 
   return Array.from({length: dayCount}, (_, dayIndex) => {
     const date = addDays(today, dayIndex);
