@@ -9,7 +9,7 @@ import typer
 
 from dryline.alerts.gorush import create_push_sender
 from dryline.alerts.jobs import run_alert_job
-from dryline.database import open_database
+from dryline.database import MigrationError, open_database
 from dryline.forecasts.command import import_forecast
 from dryline.forecasts.database import ForecastDatabaseError
 from dryline.forecasts.service import ForecastService
@@ -21,7 +21,6 @@ from dryline.settings import load_settings
 
 cli = typer.Typer(
     help="Forecast, place search and ride alert server. Configured by DRYLINE_* variables.",
-    callback=configure_logging,
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,
@@ -34,8 +33,9 @@ def serve_api(
     port: Annotated[int, typer.Option(min=0, max=65535, help="TCP port to listen on.")] = 8000,
 ) -> None:
     """Apply migrations, serve the API and run the alert scheduler."""
+    configure_logging()
     settings = load_settings()
-    with _exit_on_forecast_database_error(), open_production_app(settings) as app:
+    with _exit_on_unusable_database(), open_production_app(settings) as app:
         serve_app(app, settings, host=host, port=port)
 
 
@@ -45,9 +45,10 @@ cli.command("import-forecast")(import_forecast)
 @cli.command("run-alert-job")
 def run_alert_job_now() -> None:
     """Run one alert check and one delivery."""
+    configure_logging()
     settings = load_settings()
     with (
-        _exit_on_forecast_database_error(),
+        _exit_on_unusable_database(),
         open_database(settings.data_directory) as session_factory,
         closing(open_forecast_store(settings.data_directory)) as forecast_store,
         closing(open_place_index(settings.data_directory)) as place_index,
@@ -62,8 +63,8 @@ def run_alert_job_now() -> None:
 
 
 @contextmanager
-def _exit_on_forecast_database_error() -> Iterator[None]:
+def _exit_on_unusable_database() -> Iterator[None]:
     try:
         yield
-    except ForecastDatabaseError as error:
+    except (ForecastDatabaseError, MigrationError) as error:
         raise SystemExit(str(error)) from None

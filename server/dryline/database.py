@@ -12,6 +12,7 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
+from alembic.util import CommandError
 from sqlalchemy import (
     URL,
     Connection,
@@ -23,12 +24,17 @@ from sqlalchemy import (
     create_engine,
     event,
 )
+from sqlalchemy.exc import DatabaseError
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 DATABASE_FILE_NAME = "devices.sqlite3"
 BUSY_TIMEOUT_SECONDS = 30
 
 SessionFactory = sessionmaker[Session]
+
+
+class MigrationError(Exception):
+    """The database file cannot be used. The message is for the operator."""
 
 
 class Base(DeclarativeBase):
@@ -59,8 +65,8 @@ class UtcDateTime(TypeDecorator[datetime]):
 @contextmanager
 def open_database(data_directory: Path) -> Iterator[SessionFactory]:
     """Create or migrate the database in `data_directory`, and close its connections on exit."""
+    apply_migrations(data_directory)
     database_path = data_directory / DATABASE_FILE_NAME
-    _apply_migrations(database_path)
     engine = create_database_engine(database_path, enforce_foreign_keys=True)
     try:
         yield sessionmaker(engine, expire_on_commit=False)
@@ -104,7 +110,14 @@ def create_database_engine(database_path: Path, *, enforce_foreign_keys: bool) -
     return engine
 
 
-def _apply_migrations(database_path: Path) -> None:
+def apply_migrations(data_directory: Path) -> None:
+    """Create the database or upgrade it to the latest revision. Raises MigrationError."""
+    database_path = data_directory / DATABASE_FILE_NAME
     config = Config(attributes={"database_path": database_path})
     config.set_main_option("script_location", "dryline:migrations")
-    command.upgrade(config, "head")
+    try:
+        command.upgrade(config, "head")
+    except DatabaseError as error:
+        raise MigrationError(f"{database_path}: cannot migrate: {error.orig}") from error
+    except CommandError as error:
+        raise MigrationError(f"{database_path}: cannot migrate: {error}") from error

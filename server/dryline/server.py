@@ -9,6 +9,7 @@ from fastapi import APIRouter, FastAPI
 
 from dryline.alerts.gorush import create_push_sender
 from dryline.app import create_app
+from dryline.database import apply_migrations
 from dryline.forecasts.sqlite_store import open_forecast_store
 from dryline.scheduler import create_scheduler
 from dryline.settings import Settings
@@ -19,6 +20,8 @@ logger = logging.getLogger(__name__)
 @contextmanager
 def open_production_app(settings: Settings) -> Iterator[FastAPI]:
     """Yield the app on the real forecast store and gateway; its lifespan runs the scheduler."""
+    # The lifespan migrates too, but uvicorn would report a failure there as a traceback.
+    apply_migrations(settings.data_directory)
     push_sender = create_push_sender(settings)
 
     @asynccontextmanager

@@ -8,13 +8,13 @@ from fastapi.testclient import TestClient
 from sqlalchemy import select
 
 from dev.data_directory import DEV_DATA_DIRECTORY, create_temporary_data_directory
+from dev.device_client import DEVICE_ID, DeviceClient
 from dev.push_sender import RecordingPushSender
 from dryline.app import create_app
 from dryline.database import open_database
 from dryline.forecasts.sqlite_store import open_forecast_store
 from dryline.geocoding.place_index import open_place_index
 from dryline.settings import Settings
-from tests.devices.builders import DEVICE_ID, DeviceClient
 
 hypothesis.settings.register_profile("deterministic", derandomize=True, deadline=None)
 hypothesis.settings.load_profile("deterministic")

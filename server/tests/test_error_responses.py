@@ -4,8 +4,8 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import event
 
+from dev.device_client import DeviceClient
 from dryline.devices.models import Destination, Device
-from tests.devices.builders import DeviceClient
 
 MULTI_PAGE_PUSH_TOKEN = "x" * 4096
 

@@ -4,10 +4,10 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import insert
 
+from dev.device_client import DeviceClient, build_destination_body
 from dryline.database import begin_write
 from dryline.devices.models import Destination
 from dryline.devices.schemas import DestinationBody
-from tests.devices.builders import DeviceClient, build_destination_body
 
 
 @pytest.fixture

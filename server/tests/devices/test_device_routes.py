@@ -3,14 +3,14 @@ from datetime import UTC, datetime, time
 
 import pytest
 
-from dryline.devices.models import Destination, Device
-from tests.devices.builders import (
+from dev.device_client import (
     DESTINATION_ID,
     DEVICE_ID,
     DeviceClient,
     build_destination_body,
     build_device_body,
 )
+from dryline.devices.models import Destination, Device
 
 
 def test_new_device_is_created(client):

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from tests.devices.builders import build_device_body
+from dev.device_client import build_device_body
 
 
 def build_padded_body(byte_count):
