@@ -42,6 +42,7 @@ module.exports = {
       parserOptions: {ecmaVersion: 'latest', sourceType: 'module', ecmaFeatures: {jsx: true}},
     },
     {files: TEST_FILES, env: {jest: true, node: true}},
+    {files: ['dev/preview/**'], env: {browser: true}},
     {files: ['*.mjs', 'benchmarks/**', 'e2e/**', '*.config.js'], env: {node: true}},
     {
       files: ['src/**'],
@@ -52,6 +53,7 @@ module.exports = {
           'error',
           {
             mode: 'jsx-only',
+            callees: {exclude: ['t', 'formatDate']},
             'jsx-attributes': {
               include: ['aria-label', 'label', 'message', 'placeholder', 'title'],
             },

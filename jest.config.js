@@ -1,3 +1,6 @@
+// A phone far from the Alps exposes code that confuses its time zone with a destination's.
+process.env.TZ ??= 'America/Toronto';
+
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
