@@ -1,0 +1,18 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../theme';
+import {AppText} from './AppText';
+
+export function Section({title, children}) {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="overline" color="textSecondary">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm, marginTop: spacing.sm},
+});

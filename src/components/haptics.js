@@ -1,0 +1,9 @@
+import {trigger} from 'react-native-haptic-feedback';
+
+export function playSelectionHaptic() {
+  trigger('selection');
+}
+
+export function playSuccessHaptic() {
+  trigger('notificationSuccess');
+}
