@@ -1,0 +1,93 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {AppText} from '../../components/AppText';
+import {playSelectionHaptic} from '../../components/haptics';
+import {useLocalization} from '../../components/useLocalization';
+import {joinDetails} from '../../i18n/descriptions';
+import {spacing} from '../../theme';
+import {ChartBars} from './ChartBars';
+
+const DRAG_START_DISTANCE = 8;
+const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+function describeHour({startTime, score, weather}, {t, formatter}) {
+  if (!weather) {
+    return joinDetails([startTime, t('chart.noWeather')]);
+  }
+  return joinDetails([
+    startTime,
+    score === null ? t('chart.dark') : t('chart.score', {score}),
+    formatter.formatDegrees(weather.tempC),
+    formatter.formatPrecipitation(weather.precipMm),
+    t('chart.wind', {speed: formatter.formatSpeed(weather.windKph)}),
+  ]);
+}
+
+/** Hourly scores. A touch, a drag or a screen reader's adjust gesture selects an hour. */
+export function HourlyChart({hours, isStale}) {
+  const {t, formatter} = useLocalization();
+  const [width, setWidth] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(null);
+  const dragGesture = usePanGesture({
+    // A vertical drag scrolls the screen instead.
+    activeOffsetX: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
+    failOffsetY: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
+    onBegin: handleTouch,
+    onUpdate: handleTouch,
+  });
+
+  useEffect(() => {
+    if (selectedIndex !== null) {
+      playSelectionHaptic();
+    }
+  }, [selectedIndex]);
+
+  const readout =
+    selectedIndex === null ? null : describeHour(hours[selectedIndex], {t, formatter});
+
+  function selectHour(index) {
+    setSelectedIndex(Math.min(Math.max(index, 0), hours.length - 1));
+  }
+
+  function handleTouch({x}) {
+    selectHour(Math.floor((x / width) * hours.length));
+  }
+
+  function handleAccessibilityAction({nativeEvent}) {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    selectHour(selectedIndex === null ? 0 : selectedIndex + step);
+  }
+
+  return (
+    <View style={styles.chart}>
+      <GestureDetector gesture={dragGesture}>
+        <View
+          accessible
+          collapsable={false}
+          accessibilityRole="adjustable"
+          aria-label={t('chart.label')}
+          aria-valuetext={readout ?? ''}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+          onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+        >
+          <ChartBars hours={hours} width={width} selectedIndex={selectedIndex} isStale={isStale} />
+        </View>
+      </GestureDetector>
+      <AppText
+        aria-hidden
+        variant={readout ? 'captionStrong' : 'caption'}
+        color={readout ? 'text' : 'textSecondary'}
+        style={styles.readout}
+      >
+        {readout ?? t('chart.hint')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: {gap: spacing.xs},
+  readout: {textAlign: 'center'},
+});

@@ -1,0 +1,69 @@
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {AppText} from '../../components/AppText';
+import {DayTags} from '../../components/DayTags';
+import {HazardMarker} from '../../components/HazardMarker';
+import {ScoreGauge} from '../../components/ScoreGauge';
+import {Touchable} from '../../components/Touchable';
+import {useBandColors} from '../../components/useBandColors';
+import {useLocalization} from '../../components/useLocalization';
+import {describeHazards, describeScore, joinLabelParts} from '../../i18n/descriptions';
+import {selectBestDay, selectIsStale} from '../../store';
+import {spacing, useIsCompactLayout} from '../../theme';
+import {DayBars} from './DayBars';
+import {rowStyles} from './rowStyles';
+
+export function ScoredRowContent({destination, days, onPress}) {
+  const {t, formatter} = useLocalization();
+  const isCompactLayout = useIsCompactLayout();
+  const bestDay = useSelector(state => selectBestDay(state, destination.id));
+  const isStale = useSelector(state => selectIsStale(state, destination.id));
+  const [today] = days;
+  const bandColors = useBandColors(today.band, isStale);
+
+  const todayText = today.band
+    ? t(`home.bandToday.${today.band}`)
+    : t(`day.unscored.${today.unscoredReason}.title`);
+  const bestDayText =
+    bestDay && t('home.bestDay', {day: formatter.formatDayName(bestDay), score: bestDay.score});
+  const label = joinLabelParts([
+    destination.name,
+    t('day.today'),
+    describeScore(today, {t}),
+    bestDayText,
+    ...describeHazards(bestDay?.hazards ?? [], {t}),
+  ]);
+  const isUsuallyClosed = today.isUsuallyClosed || bestDay?.isUsuallyClosed;
+  const dayBars = <DayBars days={days} isStale={isStale} />;
+
+  return (
+    <Touchable aria-label={label} style={rowStyles.row} onPress={onPress}>
+      <ScoreGauge day={today} isStale={isStale} />
+      <View style={rowStyles.texts}>
+        <AppText variant="subheading">{destination.name}</AppText>
+        <View style={styles.line}>
+          <AppText variant="captionStrong" style={[styles.lineText, {color: bandColors.text}]}>
+            {todayText}
+          </AppText>
+          <HazardMarker day={today} />
+        </View>
+        {bestDay ? (
+          <View style={styles.line}>
+            <AppText variant="caption" color="textSecondary" style={styles.lineText}>
+              {bestDayText}
+            </AppText>
+            <HazardMarker day={bestDay} />
+          </View>
+        ) : null}
+        <DayTags day={{...today, isUsuallyClosed}} />
+        {isCompactLayout ? dayBars : null}
+      </View>
+      {isCompactLayout ? null : dayBars}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  lineText: {flexShrink: 1},
+});

@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: {flex: 1, gap: 2},
+});
