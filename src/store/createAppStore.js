@@ -19,11 +19,8 @@ const createTasks = () => ({
 });
 
 /** Creates the store and starts loading its stored state. */
-export function createAppStore({
-  services,
-  storage = createAsyncStorage(DATABASE_NAME),
-  createApi = createApiClient,
-}) {
+export function createAppStore({services, createApi = createApiClient}) {
+  const storage = createAsyncStorage(DATABASE_NAME);
   const api = createApi({
     apiUrl: services.configuration.apiUrl,
     getDeviceId: () => selectDeviceId(store.getState()),

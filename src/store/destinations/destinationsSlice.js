@@ -1,5 +1,5 @@
-import {createSelector, createSlice, lruMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createStableSelector} from '../createStableSelector';
 
 const findById = (destinations, id) => destinations.find(destination => destination.id === id);
 
@@ -28,24 +28,14 @@ export const destinationsSlice = createSlice({
 export const {destinationAdded, destinationUpdated, destinationsSwapped, destinationDeleted} =
   destinationsSlice.actions;
 
-/** An edit to a destination leaves the identity of a list with these options unchanged. */
-const STABLE_LIST_OPTIONS = {
-  memoize: lruMemoize,
-  memoizeOptions: {resultEqualityCheck: shallowEqual},
-};
-
 export const selectDestinations = state => state.destinations;
 
-export const selectDestinationIds = createSelector(
-  [selectDestinations],
-  destinations => destinations.map(({id}) => id),
-  STABLE_LIST_OPTIONS,
+export const selectDestinationIds = createStableSelector([selectDestinations], destinations =>
+  destinations.map(({id}) => id),
 );
 
-export const selectSavedCatalogIds = createSelector(
-  [selectDestinations],
-  destinations => destinations.map(({catalogId}) => catalogId).filter(Boolean),
-  STABLE_LIST_OPTIONS,
+export const selectSavedCatalogIds = createStableSelector([selectDestinations], destinations =>
+  destinations.map(({catalogId}) => catalogId).filter(Boolean),
 );
 
 const selectDestinationsById = createSelector(

@@ -1,18 +1,14 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
+import {createSelector} from '@reduxjs/toolkit';
+import {createStableSelector} from '../createStableSelector';
 import {selectAllDays} from './daySelectors';
 
-const selectIsLockedByDate = createSelector(
-  [selectAllDays],
-  days => {
-    const isLockedByDate = {};
-    for (const {date, isLocked} of days) {
-      isLockedByDate[date] = isLocked && (isLockedByDate[date] ?? true);
-    }
-    return isLockedByDate;
-  },
-  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
-);
+const selectIsLockedByDate = createStableSelector([selectAllDays], days => {
+  const isLockedByDate = {};
+  for (const {date, isLocked} of days) {
+    isLockedByDate[date] = isLocked && (isLockedByDate[date] ?? true);
+  }
+  return isLockedByDate;
+});
 
 /**
  * Returns the dates of all destinations, which differ across time zones, in order. A date is

@@ -27,7 +27,7 @@ function getScoringTimeMs(hours, quarterHourMs) {
 
 function buildDays(dayScores, destinationId, catalogId, isPremium, alertedDates) {
   const road = findRoad(catalogId);
-  return dayScores.slice(0, FORECAST_DAY_COUNT).map(day => {
+  return dayScores.map(day => {
     const {date, dayIndex} = day;
     if (isDayLocked(day, {isPremium, alertedDates})) {
       return {date, dayIndex, isLocked: true};
@@ -48,7 +48,7 @@ const getMemoizedSteps = weakMapMemoize(({hours, fetchedAtMs}) => ({
       shaded,
       nowMs,
       computedAt: new Date(fetchedAtMs).toISOString(),
-      minimumDayCount: FORECAST_DAY_COUNT,
+      dayCount: FORECAST_DAY_COUNT,
     }),
   ),
   buildDays: lruMemoize(buildDays),

@@ -1,5 +1,4 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
+import {createStableSelector} from '../createStableSelector';
 import {selectAllDays, selectDays} from './daySelectors';
 
 export const MIN_RECOMMENDED_SCORE = 70;
@@ -29,7 +28,4 @@ function findBestRide(days) {
  * Picks among the days of all destinations that reach MIN_RECOMMENDED_SCORE: the fewest warnings
  * (hazards, usual closure) win, then the highest score, the earliest day and the first destination.
  */
-export const selectBestRide = createSelector([selectAllDays], findBestRide, {
-  memoize: lruMemoize,
-  memoizeOptions: {resultEqualityCheck: shallowEqual},
-});
+export const selectBestRide = createStableSelector([selectAllDays], findBestRide);

@@ -1,0 +1,210 @@
+import {
+  buildApi,
+  buildCachedForecast,
+  buildDestination,
+  buildDestinations,
+  buildNetworkError,
+  buildServerError,
+  deferNextCall,
+  flushTasks,
+  getStorage,
+  HOUR_MS,
+  launchStore,
+  MINUTE_MS,
+  NOW_MS,
+  setOnline,
+  setUpStoreTests,
+} from '../../../jest/storeBuilders';
+import {buildForecast} from '../../../jest/weatherBuilders';
+import {
+  deleteDestination,
+  refreshForecasts,
+  selectDays,
+  selectFetchedAtMs,
+  selectForecastStatus,
+  selectIsStale,
+  selectOldestFetchedAtMs,
+} from '../index';
+
+setUpStoreTests();
+
+const destination = buildDestination();
+const {id} = destination;
+const forcedRefresh = refreshForecasts({isForced: true});
+
+function launchWithCache({destinations = [destination], ageMs = 0, api} = {}) {
+  const forecasts = destinations.map(saved => buildCachedForecast(saved, {ageMs, dayCount: 1}));
+  return launchStore({destinations, forecasts, api});
+}
+
+function buildFailingApi(error = buildServerError(500)) {
+  const api = buildApi();
+  api.fetchForecast.mockRejectedValue(error);
+  return api;
+}
+
+describe('a refresh', () => {
+  test.each([
+    [59, 0],
+    [61, 1],
+  ])('at launch with a cache of %i minutes makes %i requests', async (ageMinutes, requestCount) => {
+    const app = await launchWithCache({ageMs: ageMinutes * MINUTE_MS});
+
+    expect(app.api.fetchForecast).toHaveBeenCalledTimes(requestCount);
+  });
+
+  test.each([
+    ['a return to the foreground', app => app.returnToForeground()],
+    ['a reconnection', app => app.reconnect()],
+    ['the opening of a screen', app => app.dispatch(refreshForecasts({destinationIds: [id]}))],
+  ])('follows %s once the cache is older than an hour', async (_description, triggerRefresh) => {
+    const app = await launchWithCache();
+    jest.setSystemTime(NOW_MS + 2 * HOUR_MS);
+
+    await triggerRefresh(app);
+
+    expect(app.select(selectFetchedAtMs, id)).toBe(NOW_MS + 2 * HOUR_MS);
+  });
+
+  test('follows a clock that was set back', async () => {
+    const app = await launchWithCache();
+    jest.setSystemTime(NOW_MS - MINUTE_MS);
+
+    await app.returnToForeground();
+
+    expect(app.select(selectFetchedAtMs, id)).toBe(NOW_MS - MINUTE_MS);
+  });
+
+  test('is skipped offline', async () => {
+    const app = await launchWithCache();
+    jest.setSystemTime(NOW_MS + 2 * HOUR_MS);
+    setOnline(false);
+
+    await app.returnToForeground();
+
+    expect(app.api.fetchForecast).not.toHaveBeenCalled();
+  });
+
+  test('can be forced with a new cache and offline', async () => {
+    const app = await launchWithCache();
+    setOnline(false);
+
+    await app.dispatch(forcedRefresh);
+
+    expect(app.api.fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test("waits for a destination's running request instead of making another", async () => {
+    const app = await launchWithCache();
+    const request = deferNextCall(app.api.fetchForecast);
+    const onSettled = jest.fn();
+
+    app.dispatchWithoutWaiting(forcedRefresh);
+    app.dispatchWithoutWaiting(forcedRefresh).then(onSettled);
+    await flushTasks();
+    expect(onSettled).not.toHaveBeenCalled();
+    request.resolve(buildForecast());
+    await flushTasks();
+
+    expect(onSettled).toHaveBeenCalled();
+    expect(app.api.fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test('runs at most four requests at a time', async () => {
+    const api = buildApi();
+    api.fetchForecast.mockReturnValue(new Promise(() => {}));
+
+    await launchStore({api, destinations: buildDestinations(10)});
+
+    expect(api.fetchForecast).toHaveBeenCalledTimes(4);
+  });
+
+  test('discards the forecast of a destination that was deleted meanwhile', async () => {
+    const api = buildApi();
+    const request = deferNextCall(api.fetchForecast);
+    const app = await launchStore({api, destinations: [destination]});
+
+    await app.dispatch(deleteDestination(id));
+    request.resolve(buildForecast());
+    await flushTasks();
+
+    expect(app.select(selectDays, id)).toBeNull();
+    expect(await getStorage().getItem(`forecast:${id}`)).toBeNull();
+  });
+});
+
+describe('a failed refresh', () => {
+  test('changes neither the cached days nor their time', async () => {
+    const app = await launchWithCache({api: buildFailingApi()});
+    const days = app.select(selectDays, id);
+
+    await app.dispatch(forcedRefresh);
+
+    expect(app.select(selectDays, id)).toBe(days);
+    expect(app.select(selectFetchedAtMs, id)).toBe(NOW_MS);
+  });
+
+  test('shows one toast, after the last destination has settled', async () => {
+    const api = buildFailingApi();
+    const slowRequest = deferNextCall(api.fetchForecast);
+    const app = await launchWithCache({
+      api,
+      destinations: buildDestinations(3),
+      ageMs: 2 * HOUR_MS,
+    });
+    expect(app.getToastCode()).toBeUndefined();
+
+    slowRequest.reject(buildNetworkError());
+    await flushTasks();
+
+    expect(app.getToastCode()).toBe('refreshFailed');
+  });
+
+  test.each([
+    ['failed', buildServerError(503, 'forecast_stale')],
+    ['notCovered', buildServerError(404, 'point_not_covered')],
+  ])('without a cache gives the status %s instead of a toast', async (expected, error) => {
+    const app = await launchStore({api: buildFailingApi(error), destinations: [destination]});
+
+    expect(app.select(selectForecastStatus, id)).toBe(expected);
+    expect(app.getToastCode()).toBeUndefined();
+  });
+
+  test('returns to loading during a retry', async () => {
+    const app = await launchStore({api: buildFailingApi(), destinations: [destination]});
+
+    app.dispatchWithoutWaiting(forcedRefresh);
+
+    expect(app.select(selectForecastStatus, id)).toBe('loading');
+  });
+
+  test('does not affect the other destinations', async () => {
+    const api = buildApi();
+    api.fetchForecast.mockRejectedValueOnce(buildNetworkError());
+    const destinations = buildDestinations(6);
+
+    const app = await launchStore({api, destinations});
+
+    const statuses = destinations.map(saved => app.select(selectForecastStatus, saved.id));
+    expect(statuses).toEqual(['failed', 'ready', 'ready', 'ready', 'ready', 'ready']);
+  });
+
+  test.each([
+    [6, false],
+    [7, true],
+    [-7, true],
+  ])('leaves a cache with an age of %i hours stale: %s', async (ageHours, expected) => {
+    const app = await launchWithCache({api: buildFailingApi(), ageMs: ageHours * HOUR_MS});
+
+    expect(app.select(selectIsStale, id)).toBe(expected);
+  });
+});
+
+test('reports the oldest fetch time of all destinations', async () => {
+  const destinations = buildDestinations(2);
+  const app = await launchWithCache({destinations, ageMs: MINUTE_MS});
+
+  await app.dispatch(refreshForecasts({destinationIds: [destinations[0].id], isForced: true}));
+
+  expect(app.select(selectOldestFetchedAtMs)).toBe(NOW_MS - MINUTE_MS);
+});

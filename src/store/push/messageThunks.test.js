@@ -1,0 +1,113 @@
+import {
+  buildCachedForecast,
+  buildDestination,
+  deferNextCall,
+  flushTasks,
+  getStorage,
+  launchStore,
+  setUpStoreTests,
+} from '../../../jest/storeBuilders';
+import {openPushBanner, selectDays, selectPushBanner, selectPushTarget} from '../index';
+
+setUpStoreTests();
+
+const destination = buildDestination();
+const target = {destinationId: destination.id, date: '2026-07-07'};
+const PUSH_TEXT = {title: 'Perfect ride ahead', body: 'Bormio scores 100 on Tuesday.'};
+
+const launchWithRoad = () =>
+  launchStore({destinations: [destination], forecasts: [buildCachedForecast(destination)]});
+
+async function emitPush(app, overrides) {
+  const [listener] = app.services.push.onReceive.mock.lastCall;
+  listener({...PUSH_TEXT, data: target, wasTapped: false, ...overrides});
+  await flushTasks();
+}
+
+test('shows a banner for a push received in the foreground', async () => {
+  const app = await launchWithRoad();
+
+  await emitPush(app);
+
+  expect(app.select(selectPushBanner)).toEqual({...PUSH_TEXT, ...target});
+  expect(app.select(selectPushTarget)).toBeNull();
+});
+
+test("opens the banner's day and closes the banner", async () => {
+  const app = await launchWithRoad();
+  await emitPush(app);
+
+  await app.dispatch(openPushBanner());
+
+  expect(app.select(selectPushTarget)).toEqual(target);
+  expect(app.select(selectPushBanner)).toBeNull();
+});
+
+test("opens a tapped push's day", async () => {
+  const app = await launchWithRoad();
+
+  await emitPush(app, {wasTapped: true});
+
+  expect(app.select(selectPushTarget)).toEqual(target);
+});
+
+test('keeps a tap that arrives before hydration', async () => {
+  const read = deferNextCall(jest.spyOn(getStorage(), 'getItem'));
+  const app = await launchWithRoad();
+
+  await emitPush(app, {wasTapped: true});
+  read.resolve(null);
+  await flushTasks();
+
+  expect(app.select(selectPushTarget)).toEqual(target);
+});
+
+test('unlocks only the alerted day for a free rider, also after a restart', async () => {
+  const app = await launchWithRoad();
+
+  await emitPush(app, {wasTapped: true});
+
+  const days = (await app.restart()).select(selectDays, destination.id);
+  expect(days.slice(3, 5)).toMatchObject([{score: 100}, {isLocked: true}]);
+});
+
+describe('a push for a road that is not saved', () => {
+  test('shows a toast instead of a screen when tapped', async () => {
+    const app = await launchStore();
+
+    await emitPush(app, {wasTapped: true});
+
+    expect(app.getToastCode()).toBe('pushForDeletedRoad');
+    expect(app.select(selectPushTarget)).toBeNull();
+  });
+
+  test('shows no banner', async () => {
+    const app = await launchStore();
+
+    await emitPush(app);
+
+    expect(app.select(selectPushBanner)).toBeNull();
+  });
+
+  test('deletes the road from the server', async () => {
+    const app = await launchStore();
+
+    await emitPush(app);
+
+    expect(app.api.deleteDestination).toHaveBeenCalledWith(destination.id);
+  });
+});
+
+test.each([
+  ['no data', undefined],
+  ['text as data', 'alert'],
+  ['an ID that is not a UUID', {...target, destinationId: '..'}],
+  ['an invalid date', {...target, date: 'Tuesday'}],
+])('ignores a push with %s', async (_description, data) => {
+  const app = await launchWithRoad();
+  const stateBefore = app.select(state => state);
+
+  await emitPush(app, {data, wasTapped: true});
+
+  expect(app.select(state => state)).toBe(stateBefore);
+});

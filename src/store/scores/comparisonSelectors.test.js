@@ -1,0 +1,34 @@
+import {
+  buildCachedForecast,
+  buildDestinations,
+  launchStore,
+  setUpStoreTests,
+} from '../../../jest/storeBuilders';
+import {selectComparisonDates} from '../index';
+
+setUpStoreTests();
+
+/** It is 4 July at the first destination and still 3 July at the second. */
+async function getDatesAcrossTimeZones() {
+  const destinations = buildDestinations(2);
+  const forecasts = [
+    buildCachedForecast(destinations[0]),
+    buildCachedForecast(destinations[1], {today: '2026-07-03', utcOffset: '-07:00'}),
+  ];
+  const app = await launchStore({destinations, forecasts});
+  return app.select(selectComparisonDates);
+}
+
+test('lists the dates of all destinations in order', async () => {
+  const dates = (await getDatesAcrossTimeZones()).map(({date}) => date);
+
+  expect(dates).toHaveLength(11);
+  expect([dates[0], dates.at(-1)]).toEqual(['2026-07-03', '2026-07-13']);
+});
+
+test('locks a date only if it is locked for every destination', async () => {
+  expect((await getDatesAcrossTimeZones()).slice(3, 5)).toEqual([
+    {date: '2026-07-06', isLocked: false},
+    {date: '2026-07-07', isLocked: true},
+  ]);
+});
