@@ -1,0 +1,92 @@
+// Drives the whole App on React Native's renderer, with the dev fakes, against a real dev server.
+import {clearAllMockStorages} from '@react-native-async-storage/async-storage';
+import {act, configure, render, screen} from '@testing-library/react-native';
+import {createElement} from 'react';
+import {View} from 'react-native';
+import {createDevServices} from '../dev/devServices';
+import {createPreviewServices} from '../dev/preview/previewServices';
+import {App} from '../src/App';
+import {findRoad} from '../src/catalog';
+import {setUpDevServer} from './devServer';
+import {buildDestination, seedStorage, setAppState, setOnline} from './storeBuilders';
+
+const STORAGE_WRITE_DELAY_MS = 20;
+const readRealTime = Date.now;
+
+configure({asyncUtilTimeout: 15000});
+
+/** Exposes the screen's `url`, `onLoad` and `onError` to the test. */
+const TestWebView = props => createElement(View, {testID: 'web-view', ...props});
+
+/** Builds the saved destination of a catalogue road. */
+export function buildSavedRoad(catalogId, overrides) {
+  const {id, ...road} = findRoad(catalogId);
+  return buildDestination({...road, catalogId: id, ...overrides});
+}
+
+const waitForStorageWrites = () =>
+  act(() => new Promise(resolve => setTimeout(resolve, STORAGE_WRITE_DELAY_MS)));
+
+/** Gives each test of the calling file a fresh install. Call it at the file's top level. */
+export function setUpAppTests() {
+  const devServer = setUpDevServer();
+
+  beforeEach(() => {
+    clearAllMockStorages();
+    jest.clearAllMocks();
+    Date.now = readRealTime;
+  });
+
+  /** Renders App on the current storage. `prepare({services, controls})` runs first. */
+  async function startApp({prepare} = {}) {
+    const fakes = createDevServices({
+      platformServices: {...createPreviewServices({apiUrl: devServer.url}), WebView: TestWebView},
+      devServerUrl: devServer.url,
+    });
+    await prepare?.(fakes);
+    render(createElement(App, {services: fakes.services}));
+    await screen.findAllByRole('heading');
+    return fakes;
+  }
+
+  /** Starts on Home after onboarding. Each of `roads` is a catalogue ID or a destination. */
+  async function launchApp({scenario, roads = [], isPremium = false, prepare, ...stored} = {}) {
+    await devServer.setState({scenario});
+    const destinations = roads.map((road, sortIndex) => ({
+      ...(typeof road === 'string' ? buildSavedRoad(road) : road),
+      sortIndex,
+    }));
+    return startApp({
+      async prepare(fakes) {
+        const purchase = isPremium && {
+          entitlement: await fakes.services.billing.purchase('premium.yearly'),
+        };
+        const profile = {tempUnit: 'C', distanceUnit: 'km', ...stored.profile};
+        await seedStorage({...stored, ...purchase, profile, destinations});
+        await prepare?.(fakes);
+      },
+    });
+  }
+
+  async function stopApp() {
+    await waitForStorageWrites();
+    screen.unmount();
+  }
+
+  /** Sets the clocks of phone and server to `time`, from which they keep running. */
+  async function setClock(time) {
+    const offsetMs = new Date(time) - readRealTime();
+    Date.now = () => readRealTime() + offsetMs;
+    await devServer.setState({now: new Date(time).toISOString()});
+  }
+
+  /** Airplane mode: NetInfo reports it, and every request fails. */
+  async function setAirplaneMode(isOn) {
+    await devServer.setState({isFailing: isOn});
+    await act(async () => setOnline(!isOn));
+  }
+
+  return {devServer, startApp, launchApp, stopApp, setClock, setAirplaneMode};
+}
+
+export const returnToForeground = () => act(async () => setAppState('active'));
