@@ -9,7 +9,7 @@ from typing import Annotated
 
 import typer
 
-from dryline.geocoding.normalization import build_key
+from dryline.geocoding.normalization import split_words
 from dryline.geocoding.settlements import (
     NAME_SEPARATOR,
     SETTLEMENTS_PATH,
@@ -46,6 +46,8 @@ FORMER_REGION_NAMES = {
     "NO.38": "Vestfold og Telemark",
     "NO.54": "Troms og Finnmark",
 }
+# Vietnam's province codes were reassigned between the two files, so their names do not apply.
+REASSIGNED_CODE_PREFIX = "VN."
 MISSING_ELEVATION = "-9999"
 COORDINATE_DECIMALS = 4
 MIN_POPULATION_FOR_ABBREVIATIONS = 1_000_000
@@ -54,15 +56,19 @@ MIN_TRANSLATION_SIMILARITY = 0.5
 GeoNamesRecord = Mapping[str, str]
 
 
+def normalize_name(name: str) -> str:
+    return " ".join(split_words(name))
+
+
 def select_alternate_names(record: GeoNamesRecord) -> Iterator[str]:
     """Yield the alternate names of `record` that a person might type, one for each index key."""
-    seen_keys = {"", build_key(record["name"])}
+    seen_keys = {"", normalize_name(record["name"])}
     is_metropolis = int(record["population"]) >= MIN_POPULATION_FOR_ABBREVIATIONS
     for name in record["alternate_names"].split(","):
         # GeoNames writes machine transliterations in lower case ("mu ni hei"). Names in upper
         # case are airport codes, which only for the largest cities are in common use ("NYC").
         is_noise = name.isascii() and (name.islower() or (name.isupper() and not is_metropolis))
-        key = build_key(name)
+        key = normalize_name(name)
         if not is_noise and key not in seen_keys:
             seen_keys.add(key)
             yield name
@@ -74,10 +80,10 @@ def is_translation(alternate_name: str, name: str) -> bool:
     The source has no language tags, so a translation is a name that resembles `name` or is in
     a non-Latin script.
     """
-    key = build_key(alternate_name)
+    key = normalize_name(alternate_name)
     if not key.isascii():
         return True
-    return SequenceMatcher(a=key, b=build_key(name)).ratio() >= MIN_TRANSLATION_SIMILARITY
+    return SequenceMatcher(a=key, b=normalize_name(name)).ratio() >= MIN_TRANSLATION_SIMILARITY
 
 
 def convert_record(record: GeoNamesRecord, region_names: Mapping[str, str]) -> SettlementRow:
@@ -102,14 +108,21 @@ def convert_record(record: GeoNamesRecord, region_names: Mapping[str, str]) -> S
     )
 
 
+def read_region_names(path: Path) -> dict[str, str]:
+    return FORMER_REGION_NAMES | {
+        region["code"]: region["name"]
+        for region in json.loads(path.read_bytes())
+        if not region["code"].startswith(REASSIGNED_CODE_PREFIX)
+    }
+
+
 def build_settlement_list(
     cities_path: Annotated[Path, typer.Argument(exists=True, help="GeoNames' cities500.txt")],
     regions_path: Annotated[Path, typer.Argument(exists=True, help="admin1.json")],
     output_path: Path = SETTLEMENTS_PATH,
 ) -> None:
     """Write the settlements as gzipped TSV."""
-    regions = json.loads(regions_path.read_bytes())
-    region_names = FORMER_REGION_NAMES | {region["code"]: region["name"] for region in regions}
+    region_names = read_region_names(regions_path)
     with cities_path.open(encoding="utf-8", newline="") as file:
         records = csv.DictReader(file, GEONAMES_COLUMNS, delimiter="\t", quoting=csv.QUOTE_NONE)
         rows = [

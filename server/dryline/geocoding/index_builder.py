@@ -9,6 +9,7 @@ from pathlib import Path
 from typing import NamedTuple
 
 from sqlalchemy import URL, Connection, NullPool, Table, create_engine, insert
+from sqlalchemy.schema import CreateTable
 
 from dryline.catalog.service import ROADS_PATH, CatalogRoad, load_roads
 from dryline.geocoding import areas, normalization, ranking, tables
@@ -21,7 +22,7 @@ from dryline.geocoding.settlements import (
 )
 
 BATCH_SIZE = 5000
-PAGE_CACHE_KIB = 50_000
+PAGE_CACHE_KIB = 20_000
 
 logger = logging.getLogger(__name__)
 
@@ -40,8 +41,10 @@ class PlaceRow(NamedTuple):
     keywords: str
 
 
-IndexEntry = tuple[PlaceRow, int, dict[str, ranking.MatchBonus]]
-"""A place, its prominence and its search keys."""
+class IndexEntry(NamedTuple):
+    place: PlaceRow
+    prominence: int
+    bonuses_by_key: dict[str, ranking.MatchBonus]
 
 
 def ensure_index_file(data_directory: Path) -> Path:
@@ -76,9 +79,14 @@ def _write_index(path: Path, settlements: Iterable[SettlementRow]) -> None:
     engine = create_engine(URL.create("sqlite", database=str(path)), poolclass=NullPool)
     with engine.begin() as connection:
         connection.exec_driver_sql(f"PRAGMA cache_size = -{PAGE_CACHE_KIB}")
-        tables.metadata.create_all(connection)
+        for table in tables.metadata.sorted_tables:
+            connection.execute(CreateTable(table))
         while batch := list(islice(numbered_entries, BATCH_SIZE)):
             _insert_entries(connection, batch)
+        # Indexing a filled table is faster than updating the index with every insert.
+        for table in tables.metadata.sorted_tables:
+            for index in table.indexes:
+                index.create(connection)
 
 
 def _insert_entries(connection: Connection, entries: Sequence[tuple[int, IndexEntry]]) -> None:
@@ -86,11 +94,12 @@ def _insert_entries(connection: Connection, entries: Sequence[tuple[int, IndexEn
         (place_id, *place, *compute_unit_vector(lat=place.lat, lon=place.lon))
         for place_id, (place, _, _) in entries
     ]
-    key_rows = [
-        (key, prominence + bonus.exact, place_id, prominence + bonus.prefix)
-        for place_id, (_, prominence, bonuses) in entries
-        for key, bonus in bonuses.items()
-    ]
+    key_rows = []
+    for place_id, (_, prominence, bonuses) in entries:
+        for key, bonus in bonuses.items():
+            exact_score, prefix_score = prominence + bonus.exact, prominence + bonus.prefix
+            score_band = max(prefix_score // tables.SCORE_BAND_WIDTH, 0)
+            key_rows.append((key, exact_score, place_id, prefix_score, score_band))
     _insert_rows(connection, tables.places, place_rows)
     _insert_rows(connection, tables.search_keys, key_rows)
 
@@ -118,8 +127,8 @@ def _convert_road(road: CatalogRoad) -> IndexEntry:
         time_zone=road.time_zone,
         keywords=keywords,
     )
-    names = {ranking.PRIMARY_NAME: (road.name,), ranking.TRANSLATION: road.aliases}
-    return place, ranking.ROAD_PROMINENCE, ranking.build_search_keys(names)
+    names = {ranking.PRIMARY_NAME: (road.name,), ranking.ROAD_ALIAS: road.aliases}
+    return IndexEntry(place, ranking.ROAD_PROMINENCE, ranking.build_search_keys(names))
 
 
 def _convert_settlement(settlement: SettlementRow) -> IndexEntry:
@@ -139,13 +148,16 @@ def _convert_settlement(settlement: SettlementRow) -> IndexEntry:
         time_zone=settlement.time_zone,
         keywords=keywords,
     )
+    population = int(settlement.population)
+    is_city = population >= ranking.MIN_CITY_POPULATION
+    translation_kind = ranking.CITY_TRANSLATION if is_city else ranking.TOWN_TRANSLATION
     names = {
         ranking.PRIMARY_NAME: [settlement.name],
-        ranking.TRANSLATION: settlement.translations.split(NAME_SEPARATOR),
+        translation_kind: settlement.translations.split(NAME_SEPARATOR),
         ranking.OTHER_NAME: settlement.other_names.split(NAME_SEPARATOR),
     }
-    prominence = ranking.compute_prominence(int(settlement.population))
-    return place, prominence, ranking.build_search_keys(names)
+    prominence = ranking.compute_prominence(population)
+    return IndexEntry(place, prominence, ranking.build_search_keys(names))
 
 
 def _join_keywords(*word_lists: Iterable[str]) -> str:

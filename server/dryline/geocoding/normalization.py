@@ -23,8 +23,3 @@ def split_words(text: str) -> list[str]:
         )
         text = _EXTENDED_LATIN_PATTERN.sub(lambda match: unidecode(match[0]), unaccented)
     return _WORD_PATTERN.findall(text.lower())
-
-
-def build_key(name: str) -> str:
-    """Return the index key of `name`. It has no spaces: "Stilfser Joch" equals "Stilfserjoch"."""
-    return "".join(split_words(name))

@@ -3,7 +3,7 @@
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import URL, RowMapping, bindparam, create_engine, select
+from sqlalchemy import URL, Double, RowMapping, bindparam, create_engine, select
 
 from dryline.geocoding.geometry import EARTH_RADIUS_KM, compute_unit_vector
 from dryline.geocoding.index_builder import ensure_index_file
@@ -13,15 +13,18 @@ from dryline.geocoding.tables import places
 from dryline.time_zones import load_time_zone
 
 # Straight-line distances. The last is the Earth's diameter, which includes every place.
-SEARCH_RADII_KM = (5, 20, 100, 500, 2000, 2 * EARTH_RADIUS_KM)
+SEARCH_RADII_KM = (5, 20, 100, 500, 1500, 4000, 2 * EARTH_RADIUS_KM)
 
 _dx, _dy, _dz = (places.c[axis] - bindparam(axis) for axis in "xyz")
 _squared_distance = _dx * _dx + _dy * _dy + _dz * _dz
+_radius = bindparam("radius", type_=Double)
+_bounding_box = [
+    places.c[axis].between(bindparam(axis) - _radius, bindparam(axis) + _radius) for axis in "xyz"
+]
 _nearest_id = (
     select(places.c.id)
-    # The range of z lets SQLite scan one latitude band of the position index.
-    .where(places.c.z.between(bindparam("min_z"), bindparam("max_z")))
-    .where(_squared_distance <= bindparam("squared_radius"))
+    # The bounding box lets SQLite scan one latitude band of the position index.
+    .where(*_bounding_box, _squared_distance <= _radius * _radius)
     .order_by(_squared_distance)
     .limit(1)
     .scalar_subquery()
@@ -60,10 +63,8 @@ class PlaceIndex:
         x, y, z = compute_unit_vector(lat=lat, lon=lon)
         with self._engine.connect() as connection:
             for radius_km in SEARCH_RADII_KM:
-                radius = radius_km / EARTH_RADIUS_KM
-                bounds = {"min_z": z - radius, "max_z": z + radius, "squared_radius": radius**2}
-                result = connection.execute(_SELECT_NEAREST, {"x": x, "y": y, "z": z, **bounds})
-                if row := result.mappings().first():
+                parameters = {"x": x, "y": y, "z": z, "radius": radius_km / EARTH_RADIUS_KM}
+                if row := connection.execute(_SELECT_NEAREST, parameters).mappings().first():
                     return row
         raise LookupError(f"The place index has no entry near lat={lat}, lon={lon}")
 

@@ -6,8 +6,8 @@ factor of ten in population, so a better match wins unless the other place is fa
 """
 
 import math
-import re
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Iterator, Mapping
+from itertools import combinations, product
 from typing import NamedTuple
 
 from dryline.geocoding.normalization import split_words
@@ -21,27 +21,35 @@ class MatchBonus(NamedTuple):
 
 
 class NameKind(NamedTuple):
-    """Bonuses for a whole name and for one word of it. Without `word`, no words are indexed."""
+    """Bonuses for a whole name, and for consecutive words of it if those are indexed."""
 
     whole: MatchBonus
-    word: MatchBonus | None
+    phrase: MatchBonus | None
 
 
-PRIMARY_NAME = NameKind(whole=MatchBonus(400, 0), word=MatchBonus(30, -250))
-TRANSLATION = NameKind(whole=MatchBonus(330, -120), word=MatchBonus(-120, -300))
-OTHER_NAME = NameKind(whole=MatchBonus(100, -250), word=None)
+PRIMARY_NAME = NameKind(whole=MatchBonus(450, 0), phrase=MatchBonus(40, -250))
+# An alias can be a town on the road, which "queenstown" should not rank below the road.
+ROAD_ALIAS = NameKind(whole=MatchBonus(60, -120), phrase=MatchBonus(-120, -300))
+CITY_TRANSLATION = NameKind(whole=MatchBonus(380, -150), phrase=MatchBonus(-200, -350))
+# A smaller place's translations are mostly dialect forms: "lech" means Lech, not Lecco.
+TOWN_TRANSLATION = NameKind(whole=MatchBonus(200, -200), phrase=None)
+OTHER_NAME = NameKind(whole=MatchBonus(100, -300), phrase=None)
+MIN_CITY_POPULATION = 50_000
 
-# For a query that is a name followed by further words, such as a region or country.
-COMPLETE_QUALIFIER_BONUS = 0
-PARTIAL_QUALIFIER_BONUS = -350
+# A qualifier is a word after the name. In "milan mi", it equals Michigan's code but is only the
+# start of a keyword of Milan in Italy.
+PARTIAL_QUALIFIER_PENALTY = 400
 
 # Above that of the largest city, so that a road precedes every place that matches equally well.
 ROAD_PROMINENCE = 740
 # GeoNames gives 0 for an unknown population.
 MIN_POPULATION = 100
+# Excludes particles such as "de" and "la".
+MIN_PHRASE_LENGTH = 3
 
 _UMLAUT_DIGRAPHS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
-_SAINT_PATTERN = re.compile(r"\b(?:st|saint|sankt)\b")
+_SYNONYM_GROUPS = (("st", "saint", "sankt"), ("mt", "mount"), ("ft", "fort"))
+_SYNONYMS_BY_WORD = {word: group for group in _SYNONYM_GROUPS for word in group}
 
 
 def compute_prominence(population: int) -> int:
@@ -51,26 +59,26 @@ def compute_prominence(population: int) -> int:
 def build_search_keys(names_by_kind: Mapping[NameKind, Iterable[str]]) -> dict[str, MatchBonus]:
     """Return each key under which a place is found, with the highest bonus that applies to it."""
     bonuses: dict[str, MatchBonus] = {}
-
-    def add_key(key: str, bonus: MatchBonus) -> None:
-        bonuses[key] = max(bonus, bonuses.get(key, bonus))
-
     for kind, names in names_by_kind.items():
-        for spelling in _list_spellings(names):
-            words = split_words(spelling)
-            add_key("".join(words), kind.whole)
-            if kind.word and len(words) > 1:
-                for word in words:
-                    add_key(word, kind.word)
+        for name in filter(None, names):
+            for key, bonus in _list_keys(name, kind):
+                bonuses[key] = max(bonus, bonuses.get(key, bonus))
     return bonuses
 
 
-def _list_spellings(names: Iterable[str]) -> set[str]:
-    """Return `names` with their variants: "fuessen" for Füssen, "sankt moritz" for St Moritz."""
-    spellings = {name.lower() for name in names if name}
-    spellings |= {name.translate(_UMLAUT_DIGRAPHS) for name in spellings if not name.isascii()}
-    return spellings | {
-        _SAINT_PATTERN.sub(title, name)
-        for name in filter(_SAINT_PATTERN.search, spellings)
-        for title in ("st", "saint", "sankt")
-    }
+def _list_keys(name: str, kind: NameKind) -> Iterator[tuple[str, MatchBonus]]:
+    for words in _list_spellings(name):
+        yield " ".join(words), kind.whole
+        if kind.phrase and len(words) > 1:
+            # Without spaces, for "stilfserjoch".
+            yield "".join(words), kind.phrase
+            for start, end in combinations(range(len(words) + 1), 2):
+                phrase = " ".join(words[start:end])
+                if len(phrase) >= MIN_PHRASE_LENGTH:
+                    yield phrase, kind.phrase
+
+
+def _list_spellings(name: str) -> Iterator[tuple[str, ...]]:
+    """Yield the words of each way to type `name`: "fuessen" for Füssen, "sankt" for "St"."""
+    for spelling in {name.lower(), name.lower().translate(_UMLAUT_DIGRAPHS)}:
+        yield from product(*[_SYNONYMS_BY_WORD.get(word, [word]) for word in split_words(spelling)])

@@ -2,6 +2,8 @@
 
 from sqlalchemy import Column, Double, Index, Integer, MetaData, Table, Text
 
+SCORE_BAND_WIDTH = 100
+
 metadata = MetaData()
 
 places = Table(
@@ -33,5 +35,10 @@ search_keys = Table(
     Column("exact_score", Integer, primary_key=True),
     Column("place_id", Integer, primary_key=True),
     Column("prefix_score", Integer, nullable=False),
+    # prefix_score // SCORE_BAND_WIDTH, and at least 0.
+    Column("score_band", Integer, nullable=False),
+    # A prefix query reads this index band by band, from the highest, and stops at its row limit.
+    # Its cost is therefore almost independent of how many keys start with the prefix.
+    Index("search_keys_by_score_band", "score_band", "key", "prefix_score"),
     sqlite_with_rowid=False,
 )
