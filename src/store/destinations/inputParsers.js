@@ -3,15 +3,21 @@
 export const MAX_NAME_LENGTH = 60;
 const MAX_BEARING_DEG = 359;
 
+// Babel compiles \p{Cs} to a pattern that also consumes the preceding character.
+const LONE_SURROGATE_PATTERN = /^[\ud800-\udfff]$/;
 // A colon before a digit starts a port, as in cam.example.com:8443.
 const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):(?!\d)/i;
 // React Native's URL class accepts any text, so it cannot validate an address.
 const HTTPS_URL_PATTERN =
   /^https:\/\/[\w\u00a1-\uffff-]+(\.[\w\u00a1-\uffff-]+)+(:\d{1,5})?([/?#]\S*)?$/;
 
-/** Trims `text` and turns each run of whitespace, controls and lone surrogates into one space. */
+/** Drops lone surrogates, which the server rejects, and collapses whitespace and controls. */
 export function normalizeText(text) {
-  return text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+  return Array.from(text)
+    .filter(character => !LONE_SURROGATE_PATTERN.test(character))
+    .join('')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** The server's length limits count code points, whereas `text.length` counts an emoji twice. */

@@ -5,6 +5,7 @@ test.each([
   ['  Stelvio \n Pass ', {value: 'Stelvio Pass'}],
   ['Gavia\u0000\ud83c', {value: 'Gavia'}],
   ['🏍'.repeat(60), {value: '🏍'.repeat(60)}],
+  ['🏍\udc00', {value: '🏍'}],
   ['a'.repeat(61), {errorCode: 'nameTooLong'}],
   [' \t\u0085', {errorCode: 'nameEmpty'}],
 ])('parses the name %j', (text, expected) => {

@@ -4,6 +4,8 @@ import {
   buildServiceError,
   buildServices,
   getStorage,
+  MINUTE_MS,
+  NOW_MS,
   setUpStoreTests,
   startStore,
 } from '../../../jest/storeBuilders';
@@ -21,6 +23,7 @@ describe('opening the storage of format version 1', () => {
     }
     const services = buildServices();
     services.billing.getEntitlement.mockRejectedValue(buildServiceError('failed'));
+    jest.setSystemTime(NOW_MS + MINUTE_MS);
     app = await startStore({services});
   });
 
