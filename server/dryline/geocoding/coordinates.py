@@ -19,6 +19,7 @@ _ASCII_SYMBOLS = str.maketrans(
 )
 _SEPARATOR_PATTERN = re.compile(r" ?[,;/] ?| ")
 _NUMBER = r"\d+(?:[.,]\d+)?"
+# Degrees, optional minutes and seconds, and a hemisphere letter either before or after them.
 _ANGLE_PATTERN = re.compile(
     rf"""
     (?P<prefix>[NSEWO])?\ ?
@@ -53,8 +54,8 @@ def parse_coordinates(query: str) -> Coordinates | None:
     for separator in _SEPARATOR_PATTERN.finditer(text):
         first = _parse_angle(text[: separator.start()])
         second = _parse_angle(text[separator.end() :])
-        if first and second:
-            return _build_coordinates(first, second)
+        if first and second and (coordinates := _build_coordinates(first, second)):
+            return coordinates
     return None
 
 

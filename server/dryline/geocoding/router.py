@@ -12,8 +12,10 @@ MAX_QUERY_LENGTH = 100
 router = APIRouter(tags=["geocoding"])
 
 
+# Async although it blocks: a search is a bounded, lock-free read, and too short to justify the two
+# thread handoffs of a synchronous route.
 @router.get("/geocode", responses=describe_errors(CoordinatesOutOfRangeError, InvalidRequestError))
-def search_places(
+async def search_places(
     request: Request, query: Annotated[str, Query(alias="q", max_length=MAX_QUERY_LENGTH)]
 ) -> list[Place]:
     """Find up to 10 places by name, best first, or the one point at the given coordinates."""
