@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import catalogRoads from '../generated/catalogRoads.json';
+import {createRoadSearch} from '.';
+
+const BORMIO = {lat: 46.4672, lon: 10.3701};
+
+const searchRoads = createRoadSearch({
+  AT: ['Austria', 'Österreich'],
+  CH: ['Switzerland', 'Schweiz'],
+  IT: ['Italy', 'Italien'],
+  NO: ['Norway', 'Norwegen'],
+});
+
+function searchNames(query, options) {
+  return searchRoads(query, options).map(({road}) => road.name);
+}
+
+describe('matching', () => {
+  test.each([
+    ['an alias', 'stilfser', 'Stelvio Pass'],
+    ['upper case and extra spaces', '  STELVIO   pass ', 'Stelvio Pass'],
+    ['a name without its accents', 'vrsic', 'Vršič Pass'],
+    ['ß', 'Großglockner', 'Grossglockner High Alpine Road'],
+    ['o for ø', 'ornevegen', 'Geiranger Eagle Road'],
+    ['d for đ', 'deo hai van', 'Hai Van Pass'],
+    ['o for ö', 'grodner', 'Gardena Pass'],
+    ['oe for ö', 'groedner', 'Gardena Pass'],
+    ['a typographic apostrophe', 'col de l’iseran', "Col de l'Iseran"],
+    ['a missing apostrophe', 'arthurs pass', "Arthur's Pass"],
+    ['a missing space', 'stilfserjoch', 'Stelvio Pass'],
+    ['the end of a compound', 'glockner', 'Grossglockner High Alpine Road'],
+    ['words in another order', 'joch stilfser', 'Stelvio Pass'],
+    ['a name and its country', 'trollstigen norway', 'Trollstigen'],
+    ['a name and its border country', 'timmelsjoch italien', 'Timmelsjoch'],
+    ['a name and its region', 'furka vorarlberg', 'Furkajoch'],
+    ['a Japanese alias', 'ビーナスライン', 'Venus Line'],
+    ['a name beside an emoji', 'stelvio 🏍️', 'Stelvio Pass'],
+  ])('accepts %s', (_description, query, expectedName) => {
+    expect(searchNames(query)).toEqual([expectedName]);
+  });
+
+  test.each([
+    ['switzerland', 'CH'],
+    ['Schweiz', 'CH'],
+    ['oesterreich', 'AT'],
+    ['usa', 'US'],
+  ])('"%s" lists exactly the roads in or on the border of %s', (query, code) => {
+    const expectedNames = catalogRoads
+      .filter(road => road.country === code || road.borderCountry === code)
+      .map(road => road.name);
+
+    expect(new Set(searchNames(query))).toEqual(new Set(expectedNames));
+  });
+
+  test('requires every word to match', () => {
+    expect(searchNames('stelvio norway')).toEqual([]);
+  });
+
+  test('finds nothing for an unknown name in another script', () => {
+    expect(searchNames('Москва')).toEqual([]);
+  });
+
+  test('lists the whole catalogue for a blank query', () => {
+    expect(searchRoads(' ')).toHaveLength(catalogRoads.length);
+  });
+
+  test('keeps a road listed at every keystroke of its name or alias', () => {
+    const roads = fc.constantFrom(...catalogRoads);
+    fc.assert(
+      fc.property(roads, fc.nat(), fc.nat(30), (road, nameIndex, length) => {
+        const names = [road.name, ...road.aliases];
+        const query = names[nameIndex % names.length].slice(0, length);
+
+        expect(searchNames(query)).toContain(road.name);
+      }),
+      {seed: 1, numRuns: 300},
+    );
+  });
+});
+
+describe('order', () => {
+  test('is alphabetical without a query, ignoring accents', () => {
+    const names = searchNames('').filter(name => /^[OÖ]/.test(name));
+
+    expect(names).toEqual([...names].sort(new Intl.Collator('en').compare));
+  });
+
+  test('puts a name that starts with the query before other matches', () => {
+    expect(searchNames('sella')).toEqual(['Sella Pass', 'Monte Zoncolan']);
+  });
+
+  test('puts a match in the name before a match in the region', () => {
+    const names = searchNames('bern');
+
+    expect(names.indexOf('San Bernardino Pass')).toBeLessThan(names.indexOf('Grimsel Pass'));
+  });
+
+  test('is nearest first with a position', () => {
+    expect(searchNames('switzerland', {position: BORMIO}).slice(0, 2)).toEqual([
+      'Umbrail Pass',
+      'Ofen Pass',
+    ]);
+  });
+});
+
+describe('distance', () => {
+  test('is measured from the position', () => {
+    expect(searchRoads('stelvio', {position: BORMIO})[0].distanceKm).toBeCloseTo(9.3, 1);
+  });
+
+  test('is null without a position', () => {
+    expect(searchRoads('stelvio', {position: null})[0].distanceKm).toBeNull();
+  });
+});
