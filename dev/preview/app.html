@@ -9,6 +9,9 @@
       body {
         margin: 0;
       }
+      input {
+        outline: none;
+      }
       #root {
         display: flex;
         height: 100vh;

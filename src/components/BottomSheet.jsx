@@ -55,6 +55,7 @@ export function BottomSheet({title, hasUnsavedChanges = false, onClose, children
               <Confirmation
                 message={t('discard.message')}
                 confirmLabel={t('discard.confirm')}
+                cancelLabel={t('discard.cancel')}
                 onConfirm={onClose}
                 onCancel={() => setIsConfirmingDiscard(false)}
               />

@@ -3,13 +3,18 @@ import {AppText} from './AppText';
 import {Button} from './Button';
 
 /** Content of a BottomSheet that asks before a destructive action. */
-export function Confirmation({message, confirmLabel, isBusy, onConfirm, onCancel}) {
+export function Confirmation({message, confirmLabel, cancelLabel, isBusy, onConfirm, onCancel}) {
   const {t} = useTranslation();
   return (
     <>
       <AppText color="textSecondary">{message}</AppText>
       <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
-      <Button variant="secondary" label={t('common.cancel')} disabled={isBusy} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('common.cancel')}
+        disabled={isBusy}
+        onPress={onCancel}
+      />
     </>
   );
 }

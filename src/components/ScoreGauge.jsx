@@ -24,7 +24,7 @@ export function ScoreGauge({day, isStale, isLarge = false}) {
     score === null ? t('day.noScore') : t('day.scoreLabel', {score, band: t(`bands.${band}`)});
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.gauge}>
+    <View accessible role="img" aria-label={label} style={[styles.gauge, {width: diameter}]}>
       <Svg width={diameter} height={diameter}>
         <Circle {...ring} stroke={colors.control} />
         {score > 0 ? (

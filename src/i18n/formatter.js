@@ -18,7 +18,8 @@ export function createFormatter({t, language, tempUnit, distanceUnit}) {
   const temperatureUnit = t(`units.${tempUnit}`);
   const speedUnit = t(isImperial ? 'units.mph' : 'units.kph');
 
-  const formatQuantity = (value, unit) => t('formats.quantity', {value, unit});
+  // i18next passes every value on to Intl.NumberFormat, which reserves the name `unit`.
+  const formatQuantity = (value, symbol) => t('formats.quantity', {value, symbol});
   const convertTemperature = tempC => roundTo(tempUnit === 'F' ? tempC * 1.8 + 32 : tempC);
   const convertKm = km => roundTo(isImperial ? km / KM_PER_MILE : km);
 

@@ -69,6 +69,7 @@ export function ChartBars({hours, width, selectedIndex, isStale}) {
           <AppText variant="captionStrong" maxFontSizeMultiplier={1}>
             {t('chart.now')}
           </AppText>
+          <View style={[styles.nowLine, {backgroundColor: colors.text}]} />
         </View>
       ) : null}
       <View style={styles.axis}>
@@ -107,7 +108,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: NOW_LABEL_WIDTH,
     alignItems: 'center',
-    justifyContent: 'flex-end',
   },
+  nowLine: {flex: 1, width: 1},
   axis: {flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs},
 });

@@ -3,6 +3,7 @@ import Video from 'lucide-react-native/icons/video';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {DestinationTitle} from '../../components/DestinationTitle';
 import {InverseCard} from '../../components/InverseCard';
 import {useLocalization} from '../../components/useLocalization';
 import {describeLocation} from '../../i18n/descriptions';
@@ -19,9 +20,7 @@ export function DestinationCard({destination, today, isStale}) {
       <MapThumbnail destination={destination} today={today} isStale={isStale} />
       <View style={styles.footer}>
         <View style={styles.texts}>
-          <AppText role="heading" variant="title">
-            {name}
-          </AppText>
+          <DestinationTitle name={name} />
           <AppText color="textSecondary">{describeLocation(destination, {t, formatter})}</AppText>
         </View>
         {webcamUrl ? (

@@ -1,5 +1,6 @@
 import {findRoad} from '../../catalog';
 import {describeCaveats, joinDetails} from '../../i18n/descriptions';
+import {MIN_RECOMMENDED_SCORE} from '../../store';
 
 /** Formats the weather of the best window for the reason and factor strings. */
 export function formatWindowWeather(windowWeather, {formatter}) {
@@ -14,8 +15,13 @@ export function formatWindowWeather(windowWeather, {formatter}) {
   };
 }
 
+/** Says "Ride" only of a window that the app would recommend. */
 export function describeWindow(day, {t}) {
-  return t('detail.window', {start: day.bestWindowStart, end: day.bestWindowEnd});
+  const isRecommended = day.score >= MIN_RECOMMENDED_SCORE && !day.isOver && !day.isIncomplete;
+  return t(isRecommended ? 'detail.window' : 'detail.bestHours', {
+    start: day.bestWindowStart,
+    end: day.bestWindowEnd,
+  });
 }
 
 export function describeReason(day, {t, formatter}) {

@@ -5,13 +5,14 @@ import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {DayTags} from '../../components/DayTags';
+import {DestinationTitle} from '../../components/DestinationTitle';
 import {InverseCard} from '../../components/InverseCard';
 import {Notice} from '../../components/Notice';
 import {ScoreGauge} from '../../components/ScoreGauge';
 import {useLocalization} from '../../components/useLocalization';
 import {describeHazards} from '../../i18n/descriptions';
 import {MIN_RECOMMENDED_SCORE, selectBestRide, selectDestination, selectIsStale} from '../../store';
-import {spacing} from '../../theme';
+import {spacing, useIsCompactLayout} from '../../theme';
 
 export function BestRideCard() {
   const bestRide = useSelector(selectBestRide);
@@ -33,18 +34,19 @@ export function BestRideCard() {
 function Recommendation({destinationId, day}) {
   const {t, formatter} = useLocalization();
   const navigation = useNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const destination = useSelector(state => selectDestination(state, destinationId));
   const isStale = useSelector(state => selectIsStale(state, destinationId));
   const {meanTempC, maxGustKph, maxChanceRain} = day.windowWeather;
 
   return (
     <>
-      <View style={styles.summary}>
+      <View style={isCompactLayout ? styles.stackedSummary : styles.summary}>
         <View style={styles.texts}>
-          <AppText role="heading" variant="overline" color="link">
+          <AppText variant="overline" color="link">
             {t('bestRide.title')}
           </AppText>
-          <AppText variant="title">{destination.name}</AppText>
+          <DestinationTitle name={destination.name} />
           <AppText color="textSecondary">
             {t('bestRide.time', {
               day: formatter.formatDayName(day),
@@ -105,8 +107,14 @@ function NoRecommendation() {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.lg, padding: spacing.xl},
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  texts: {flex: 1, gap: spacing.xs},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  stackedSummary: {flexDirection: 'column-reverse', gap: spacing.md},
+  texts: {flexShrink: 1, gap: spacing.xs},
   message: {gap: spacing.xs, padding: spacing.xs},
   metrics: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
   metric: {flexGrow: 1},

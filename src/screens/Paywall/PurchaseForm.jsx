@@ -39,7 +39,7 @@ export function PurchaseForm({products}) {
         <OptionCard key={id} isSelected={id === productId} onSelect={() => setProductId(id)}>
           <View style={styles.product}>
             <AppText variant="subheading">{t(`paywall.periods.${period}.name`)}</AppText>
-            <AppText variant="bodyStrong">
+            <AppText variant="bodyStrong" style={styles.price}>
               {t(`paywall.periods.${period}.price`, {priceText})}
             </AppText>
           </View>
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  price: {flexShrink: 1},
   footer: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md, marginTop: spacing.sm},
   renewal: {textAlign: 'center'},
 });
