@@ -3,22 +3,24 @@
 The check is idempotent, so one that was interrupted is simply run again.
 """
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
-from datetime import datetime
+from dataclasses import dataclass, field
+from datetime import date, datetime
 from uuid import uuid4
 
 from sqlalchemy import Insert, bindparam, select, tuple_, update
 from sqlalchemy.dialects.sqlite import insert
 
-from dryline.alerts.batches import DEVICES_PER_TRANSACTION, split_into_batches
+from dryline.alerts.batches import DEVICES_PER_TRANSACTION, begin_batch_write, split_into_batches
 from dryline.alerts.models import AlertCheck, AlertRecord
-from dryline.alerts.road_scores import ROAD_KEY_COLUMNS, RideDay, RoadKey, score_roads
+from dryline.alerts.road_scores import ROAD_KEY_COLUMNS, AlertCandidate, RoadKey, score_roads
 from dryline.alerts.service import IS_PENDING
 from dryline.database import SessionFactory, begin_write
 from dryline.devices.models import Destination, Device
 from dryline.forecasts.service import ForecastService
 
+DEVICES_PER_QUERY = 2000
 KEY_COLUMNS = (AlertRecord.device_id, AlertRecord.destination_id, AlertRecord.ride_date)
 FORECAST_COLUMN_NAMES = ("score", "window_start", "window_end", "hazards", "expires_at")
 
@@ -28,6 +30,12 @@ class CheckSummary:
     scored_road_count: int
     skipped_road_count: int
     qualifying_day_count: int
+
+
+@dataclass
+class DeviceChanges:
+    alerts: list[Mapping[str, object]] = field(default_factory=list)
+    cancelled_keys: list[tuple[str, str, date]] = field(default_factory=list)
 
 
 def _build_upsert_statement() -> Insert:
@@ -63,11 +71,13 @@ def run_check(
     )
     with session_factory() as session:
         device_ids = session.scalars(select(Device.id).order_by(Device.id)).all()
-    # A transaction holds whole devices, so a concurrent delivery never splits a device's push.
-    qualifying_day_count = sum(
-        _check_devices(session_factory, batch, days_by_road, now)
-        for batch in split_into_batches(device_ids, DEVICES_PER_TRANSACTION)
-    )
+    qualifying_day_count = 0
+    for page in split_into_batches(device_ids, DEVICES_PER_QUERY):
+        device_changes = _list_device_changes(session_factory, page, days_by_road)
+        qualifying_day_count += sum(len(changes.alerts) for changes in device_changes)
+        # A transaction holds whole devices, so a concurrent delivery never splits a device's push.
+        for batch in split_into_batches(device_changes, DEVICES_PER_TRANSACTION):
+            _write_changes(session_factory, batch, now)
     with begin_write(session_factory) as session:
         session.merge(AlertCheck(started_at=now))
 
@@ -79,44 +89,50 @@ def run_check(
     )
 
 
-def _check_devices(
+def _list_device_changes(
     session_factory: SessionFactory,
     device_ids: Sequence[str],
-    days_by_road: Mapping[RoadKey, list[RideDay]],
-    now: datetime,
-) -> int:
-    """Store and cancel the alerts of `device_ids`, and return the number of qualifying days."""
+    days_by_road: Mapping[RoadKey, list[AlertCandidate]],
+) -> list[DeviceChanges]:
     with session_factory() as session:
         destinations = session.execute(
             select(Destination.device_id, Destination.id, Device.alert_threshold, *ROAD_KEY_COLUMNS)
             .join(Device)
-            .where(Destination.device_id.in_(device_ids), Destination.alerts_on)
+            .where(Device.id.in_(device_ids), Destination.alerts_on)
         ).all()
-        pending_query = select(*KEY_COLUMNS).where(
-            AlertRecord.device_id.in_(device_ids), IS_PENDING
+        pending_rows = session.execute(
+            select(*KEY_COLUMNS).where(AlertRecord.device_id.in_(device_ids), IS_PENDING)
         )
-        pending_keys = {tuple(row) for row in session.execute(pending_query)}
+        pending_keys = {tuple(row) for row in pending_rows}
 
-    alerts = []
-    cancelled_keys = []
+    changes_by_device_id: dict[str, DeviceChanges] = defaultdict(DeviceChanges)
     for device_id, destination_id, threshold, *road_key in destinations:
         for day in days_by_road.get(RoadKey._make(road_key), []):
             key = (device_id, destination_id, day.ride_date)
-            if day.score < threshold:
-                if key in pending_keys:
-                    cancelled_keys.append(key)
-            # Today raises no alert, but one that was held overnight takes today's new score.
-            elif not day.is_today or key in pending_keys:
+            is_pending = key in pending_keys
+            # Today raises no alert, but one that is still pending takes today's new score.
+            if day.score >= threshold and (is_pending or not day.is_today):
                 ids = {"id": str(uuid4()), "device_id": device_id, "destination_id": destination_id}
-                alerts.append(ids | day._asdict())
+                changes_by_device_id[device_id].alerts.append(ids | day._asdict())
+            elif is_pending:
+                changes_by_device_id[device_id].cancelled_keys.append(key)
+    return list(changes_by_device_id.values())
 
-    if alerts or cancelled_keys:
-        with begin_write(session_factory) as session:
-            connection = session.connection()
-            if alerts:
-                connection.execute(UPSERT_ALERT, alerts)
-            if cancelled_keys:
-                # Expired, not deleted: a delivery may be sending the alert, and must record that.
-                is_cancelled = tuple_(*KEY_COLUMNS).in_(cancelled_keys)
-                connection.execute(update(AlertRecord).where(is_cancelled).values(expires_at=now))
-    return len(alerts)
+
+def _write_changes(
+    session_factory: SessionFactory, device_changes: Sequence[DeviceChanges], now: datetime
+) -> None:
+    alerts = [alert for changes in device_changes for alert in changes.alerts]
+    cancelled_keys = [key for changes in device_changes for key in changes.cancelled_keys]
+    with begin_batch_write(session_factory) as session:
+        if alerts:
+            session.connection().execute(UPSERT_ALERT, alerts)
+        if cancelled_keys:
+            # Expired, not deleted: a delivery may be sending the alert, and must record that.
+            session.connection().execute(
+                update(AlertRecord)
+                # SQLite uses no index for a row-value IN, so the device IDs narrow the search.
+                .where(AlertRecord.device_id.in_({device_id for device_id, _, _ in cancelled_keys}))
+                .where(tuple_(*KEY_COLUMNS).in_(cancelled_keys), IS_PENDING)
+                .values(expires_at=now)
+            )

@@ -14,14 +14,14 @@ from zoneinfo import ZoneInfoNotFoundError
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session, joinedload
 
-from dryline.alerts.batches import DEVICES_PER_TRANSACTION, split_into_batches
+from dryline.alerts.batches import DEVICES_PER_TRANSACTION, begin_batch_write, split_into_batches
 from dryline.alerts.clock import start_clock
 from dryline.alerts.models import AlertRecord
 from dryline.alerts.push import PushMessage, PushOutcome, PushSender
 from dryline.alerts.push_text import format_body, format_title
 from dryline.alerts.quiet_hours import is_in_quiet_hours
 from dryline.alerts.service import IS_PENDING, drop_expired_alerts, is_unleased
-from dryline.database import SessionFactory, begin_write
+from dryline.database import SessionFactory
 from dryline.devices.models import Device
 
 # Longer than the gateway requests of one batch can take before they time out.
@@ -86,7 +86,7 @@ def _list_reachable_device_ids(
 def _lease_pushes(
     session_factory: SessionFactory, device_ids: Sequence[str], now: datetime
 ) -> list[DevicePush]:
-    with begin_write(session_factory) as session:
+    with begin_batch_write(session_factory) as session:
         reachable_ids = _list_reachable_device_ids(session, Device.id.in_(device_ids), now)
         is_in_batch = AlertRecord.device_id.in_(reachable_ids) & _is_due(now)
         rows = session.execute(
@@ -143,7 +143,7 @@ def _record_outcomes(
     for push in pushes:
         pushes_by_outcome[outcomes[push.message.id]].append(push)
 
-    with begin_write(session_factory) as session:
+    with begin_batch_write(session_factory) as session:
         for outcome, outcome_pushes in pushes_by_outcome.items():
             device_ids = [push.device_id for push in outcome_pushes]
             alert_ids = [alert_id for push in outcome_pushes for alert_id in push.alert_ids]

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from dryline.alerts.batches import DEVICES_PER_TRANSACTION, split_into_batches
+from dryline.alerts.batches import DEVICES_PER_TRANSACTION, begin_batch_write, split_into_batches
 from dryline.alerts.models import AlertCheck, AlertRecord
 from dryline.database import SessionFactory, begin_write
 from dryline.devices.models import Device
@@ -53,7 +53,7 @@ def _delete_in_batches(
     with session_factory() as session:
         device_ids = session.scalars(select(device_id_column).where(condition).distinct()).all()
     for batch in split_into_batches(device_ids, DEVICES_PER_TRANSACTION):
-        with begin_write(session_factory) as session:
+        with begin_batch_write(session_factory) as session:
             session.execute(
                 delete(device_id_column.class_).where(device_id_column.in_(batch), condition)
             )

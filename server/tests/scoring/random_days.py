@@ -11,7 +11,8 @@ from pydantic_core import to_json
 
 from dryline.forecasts.schemas import HourWeather
 from dryline.scoring.hour_score import ScoreOptions
-from dryline.scoring.service import compute_day_scores
+from dryline.scoring.riding_days import list_riding_days
+from dryline.scoring.service import score_day
 from dryline.time_zones import load_time_zone
 
 DAY_COUNT = 10
@@ -66,7 +67,7 @@ def generate_case(random):
         bearing_deg=random.choice([None, 0, random.randrange(360)]),
         shaded=random.choice([False, True]),
     )
-    days = compute_day_scores(hours, options=options, now=now, day_count=DAY_COUNT)
+    days = list_riding_days(hours, now=now, day_count=DAY_COUNT)
     return {
         "hours": hours,
         "options": {
@@ -78,12 +79,13 @@ def generate_case(random):
         "scoredDays": [
             {
                 "date": day.ride_date,
-                "score": day.score,
-                "bestWindowStart": f"{day.window_start:%H:%M}",
-                "bestWindowEnd": f"{day.window_end:%H:%M}",
+                "score": day_score.score,
+                "bestWindowStart": f"{day_score.window_start:%H:%M}",
+                "bestWindowEnd": f"{day_score.window_end:%H:%M}",
                 "isIncomplete": day.is_incomplete,
             }
             for day in days
+            if (day_score := score_day(day, options=options, now=now))
         ],
     }
 
