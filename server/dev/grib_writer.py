@@ -41,7 +41,7 @@ GFS_VARIABLES: dict[str, tuple[GribKeys, float]] = {
     "wind_v": (build_parameter_keys(2, 3, surface_type=103, level=10), 0),
     "gust": (build_parameter_keys(2, 22), 0),
     "cloud": (build_parameter_keys(6, 1, surface_type=10), 0),
-    "precipitation": (build_parameter_keys(1, 8) | {"typeOfStatisticalProcessing": 1}, 0),
+    "precipitation": (build_parameter_keys(1, 8), 0),
     "orography": (build_parameter_keys(3, 5), 2000),
 }
 
@@ -50,7 +50,7 @@ GFS_VARIABLES: dict[str, tuple[GribKeys, float]] = {
 class Message:
     """`values` is one number or rows from south to north, with NaN for missing values.
 
-    A message with a `start_step` covers the interval from there to `step`. `keys` are set last,
+    A message with a `start_step` is an accumulation from there to `step`. `keys` are set last,
     so they can override any other.
     """
 
@@ -150,6 +150,7 @@ def _build_rules(message: Message, run_time: datetime, grid: Grid) -> str:
         keys["forecastTime"] = message.step
     else:
         keys["productDefinitionTemplateNumber"] = 8
+        keys["typeOfStatisticalProcessing"] = 1
         keys["forecastTime"] = message.start_step
         keys["lengthOfTimeRange"] = message.step - message.start_step
     keys.update(message.keys)

@@ -14,7 +14,7 @@ MAX_RUN_AGE_HOURS = 48
 
 @dataclass(frozen=True)
 class ForecastPeriod:
-    """The hours of one response: from 48 hours before local midnight through day 10."""
+    """The hours from 48 hours before today's local midnight to the end of the last day."""
 
     today: date
     next_midnight: datetime
@@ -36,12 +36,12 @@ def format_utc_time(instant: datetime) -> str:
 
 
 @lru_cache(maxsize=512)
-def build_forecast_period(today: date, time_zone: ZoneInfo) -> ForecastPeriod:
+def build_forecast_period(today: date, time_zone: ZoneInfo, day_count: int) -> ForecastPeriod:
     # Adding days to a ZoneInfo datetime keeps its wall time across a daylight-saving change.
     midnight = datetime.combine(today, time.min, time_zone)
     epoch_hours = range(
         to_epoch_hour(midnight) - HISTORY_HOUR_COUNT,
-        to_epoch_hour(midnight + timedelta(days=FORECAST_DAY_COUNT)),
+        to_epoch_hour(midnight + timedelta(days=day_count)),
     )
     return ForecastPeriod(
         today=today,

@@ -10,7 +10,7 @@ from numpy.typing import NDArray
 from pydantic import TypeAdapter
 
 from dryline.forecasts.hazards import derive_hazards
-from dryline.forecasts.hours import build_forecast_period
+from dryline.forecasts.hours import FORECAST_DAY_COUNT, build_forecast_period
 from dryline.forecasts.schemas import HourWeather
 from dryline.forecasts.store import ForecastQuery, ForecastStore
 from dryline.geocoding.place_index import PlaceIndex
@@ -34,14 +34,20 @@ class ForecastService:
         self._place_index = place_index
 
     def load_forecast(
-        self, *, lat: float, lon: float, elevation_m: float | None, now: datetime
+        self,
+        *,
+        lat: float,
+        lon: float,
+        elevation_m: float | None,
+        now: datetime,
+        day_count: int = FORECAST_DAY_COUNT,
     ) -> Forecast:
-        """Return the known hours from 48 hours before local midnight through day 10.
+        """Return the known hours from 48 hours before local midnight through day `day_count`.
 
         Raises PointNotCoveredError or ForecastStaleError.
         """
         time_zone = self._place_index.find_time_zone(lat=lat, lon=lon)
-        period = build_forecast_period(now.astimezone(time_zone).date(), time_zone)
+        period = build_forecast_period(now.astimezone(time_zone).date(), time_zone, day_count)
         query = ForecastQuery(lat=lat, lon=lon, elevation_m=elevation_m, period=period, now=now)
         series = self._store.load_series(query)
         return Forecast(
@@ -50,10 +56,18 @@ class ForecastService:
         )
 
     def load_hours(
-        self, *, lat: float, lon: float, elevation_m: float | None, now: datetime
+        self,
+        *,
+        lat: float,
+        lon: float,
+        elevation_m: float | None,
+        now: datetime,
+        day_count: int = FORECAST_DAY_COUNT,
     ) -> list[HourWeather]:
         """Return the hours of `load_forecast`, for callers that cache nothing."""
-        return self.load_forecast(lat=lat, lon=lon, elevation_m=elevation_m, now=now).hours
+        return self.load_forecast(
+            lat=lat, lon=lon, elevation_m=elevation_m, now=now, day_count=day_count
+        ).hours
 
     def get_revision(self) -> Hashable:
         return self._store.get_revision()

@@ -125,10 +125,6 @@ def _parse_times(keys: dict[str, str], path: Path) -> tuple[datetime, datetime, 
 
 
 def _parse_grid(keys: dict[str, str], path: Path) -> Grid:
-    if keys["gridType"] != "regular_ll":
-        raise ForecastImportError(
-            f"{path}: unsupported grid: gridType is {keys['gridType']}, expected regular_ll"
-        )
     scanning_mode = int(keys["scanningMode"])
     if scanning_mode & ~(SCANS_WESTWARD | SCANS_NORTHWARD):
         raise ForecastImportError(

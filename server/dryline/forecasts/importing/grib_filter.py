@@ -4,11 +4,12 @@ import subprocess
 from collections.abc import Generator, Iterator
 from dataclasses import dataclass
 from pathlib import Path
-from tempfile import NamedTemporaryFile, TemporaryFile
+from tempfile import TemporaryFile
 from typing import IO
 
 import numpy as np
 from numpy.typing import NDArray
+from pydantic_core import from_json
 
 from dryline.forecasts.importing.errors import ForecastImportError
 from dryline.forecasts.importing.variables import GRIB_PARAMETERS, GribParameter
@@ -35,7 +36,7 @@ COORDINATE_KEYS = (
     "longitudeOfLastGridPointInDegrees",
 )
 # ecCodes' default of 9999 is a valid surface geopotential.
-MISSING_VALUE = 1e20
+MISSING_VALUE = 1_000_000_000
 # Lines well below the pipe's capacity let ecCodes print one while this process parses another.
 VALUES_PER_LINE = 1024
 
@@ -55,43 +56,41 @@ def read_messages(path: Path) -> Generator[GribMessage, None, None]:
     A damaged file raises only after its intact messages, so consume them all before using any.
     """
     _check_not_empty(path)
-    with NamedTemporaryFile("w") as rules_file, TemporaryFile() as error_log:
-        rules_file.write(build_filter_rules())
-        rules_file.flush()
-        with _start_grib_filter(Path(rules_file.name), path, error_log) as process:
+    with TemporaryFile("w+") as rules_file, TemporaryFile("w+", errors="replace") as error_log:
+        rules_file.write(_build_rules())
+        rules_file.seek(0)
+        with _start_grib_filter(path, rules_file, error_log) as process:
             assert process.stdout is not None
             yield from _parse_output(process.stdout, path)
         if process.returncode != 0:
             error_log.seek(0)
-            details = " ".join(error_log.read(500).decode(errors="replace").split())
-            cause = (
-                "not a GRIB file" if "no messages" in details.lower() else "truncated or corrupt"
-            )
-            raise ForecastImportError(
-                f"{path}: {cause} (grib_filter: {details or 'unreadable message'})"
-            )
+            raise ForecastImportError(f"{path}: {_describe_failure(error_log.readline())}")
 
 
-def build_filter_rules() -> str:
-    """Return rules that print a line of keys, lines of values and an end line for each match."""
-    keys = " ".join(
-        [
-            "gridType=[gridType]",
-            *(f"{key}=[{key}:i]" for key in INTEGER_KEYS),
-            *(f"{key}=[{key}%.6f]" for key in COORDINATE_KEYS),
-        ]
-    )
+def _build_rules() -> str:
+    """For each match, print a `message` line, lines of values and `end`, or an `error` line."""
+    key_formats = [f"{key}=[{key}:i]" for key in INTEGER_KEYS]
+    key_formats += [f"{key}=[{key}%.6f]" for key in COORDINATE_KEYS]
     selections = "".join(
         f"""
         if ({_build_condition(parameter)}) {{
-            set missingValue = {MISSING_VALUE};
-            print "message parameterIndex={index} {keys}";
-            print "[values!{VALUES_PER_LINE}%.7g]";
-            print "end";
+            if (gridType is "regular_ll") {{
+                set missingValue = {MISSING_VALUE};
+                print "message parameterIndex={index} {" ".join(key_formats)}";
+                print "[values!{VALUES_PER_LINE}%.7g]";
+                print "end";
+            }} else {{
+                print "error unsupported grid: gridType is [gridType], expected regular_ll";
+            }}
         }}"""
         for index, parameter in enumerate(GRIB_PARAMETERS)
     )
-    return f'if (edition == 2) {{ {selections} }} else {{ print "edition [edition]"; }}'
+    return f"""
+        if (edition == 1) {{
+            print "error GRIB1 (edition 1) is not supported, expected GRIB2";
+        }} else {{
+            {selections}
+        }}"""
 
 
 def _build_condition(parameter: GribParameter) -> str:
@@ -122,13 +121,20 @@ def _check_not_empty(path: Path) -> None:
         raise ForecastImportError(f"{path}: the file is empty")
 
 
+def _describe_failure(error_line: str) -> str:
+    if "no messages found" in error_line.lower():
+        return "not a GRIB file (a compressed download must be decompressed first)"
+    details = " ".join(error_line.split()) or "unreadable message"
+    return f"truncated or corrupt (grib_filter: {details})"
+
+
 def _start_grib_filter(
-    rules_path: Path, path: Path, error_log: IO[bytes]
+    path: Path, rules_file: IO[str], error_log: IO[str]
 ) -> subprocess.Popen[bytes]:
+    # "-" reads the rules from standard input. An absolute path cannot be mistaken for an option.
+    command = ["grib_filter", "-", str(path.absolute())]
     try:
-        # An absolute path cannot be mistaken for an option.
-        command: list[str | Path] = ["grib_filter", rules_path, path.absolute()]
-        return subprocess.Popen(command, stdout=subprocess.PIPE, stderr=error_log)
+        return subprocess.Popen(command, stdin=rules_file, stdout=subprocess.PIPE, stderr=error_log)
     except FileNotFoundError as error:
         raise ForecastImportError(
             f"{path}: cannot decode the file: grib_filter is not on PATH. "
@@ -138,21 +144,27 @@ def _start_grib_filter(
 
 def _parse_output(output: IO[bytes], path: Path) -> Iterator[GribMessage]:
     for line in output:
-        if line.startswith(b"edition"):
-            raise ForecastImportError(f"{path}: GRIB1 (edition 1) is not supported, expected GRIB2")
-        if line.startswith(b"message") and (values := _parse_values(output)) is not None:
-            keys = dict(pair.split("=") for pair in line.decode().split()[1:])
+        line_type, _, content = line.decode(errors="replace").strip().partition(" ")
+        if line_type == "error":
+            raise ForecastImportError(f"{path}: {content}")
+        if line_type == "message":
+            try:
+                keys = dict(pair.split("=") for pair in content.split())
+                values = _parse_values(output)
+            except ValueError as error:
+                raise ForecastImportError(
+                    f"{path}: corrupt: ecCodes cannot decode a message"
+                ) from error
             yield GribMessage(GRIB_PARAMETERS[int(keys["parameterIndex"])], keys, values)
 
 
-def _parse_values(output: IO[bytes]) -> NDArray[np.float64] | None:
-    """Return None if the output stops before the end line, as it does when ecCodes fails."""
+def _parse_values(output: IO[bytes]) -> NDArray[np.float64]:
     chunks: list[NDArray[np.float64]] = []
     for line in output:
         if line.startswith(b"end"):
             values = np.concatenate(chunks)
             return np.where(values == MISSING_VALUE, np.nan, values)
-        # numpy parses a blank line as [-1].
-        if not line.isspace():
-            chunks.append(np.fromstring(line, sep=" "))
-    return None
+        # pydantic's JSON parser reads numbers three times as fast as numpy's text parsers.
+        numbers = from_json(b"[" + line.strip().replace(b" ", b",") + b"]")
+        chunks.append(np.array(numbers, np.float64))
+    raise ValueError("grib_filter stopped within a message")

@@ -1,6 +1,6 @@
 """Turns accumulation intervals, which can overlap, into hourly amounts with the same total."""
 
-from collections import defaultdict, deque
+from collections import deque
 from itertools import pairwise
 
 import numpy as np
@@ -9,29 +9,23 @@ from numpy.typing import NDArray
 from dryline.forecasts.hours import format_utc_time, from_epoch_hour
 from dryline.forecasts.importing.errors import InvalidRunError
 from dryline.forecasts.importing.interpolation import MAX_STEP_HOURS, create_unknown_values
-from dryline.forecasts.importing.spool import Interval, ValuesByInterval
+from dryline.forecasts.importing.spool import ValuesByInterval
 from dryline.forecasts.records import FIXED_POINT_SCALE
 
 # Each field is packed with its own precision, so a total can decrease slightly between steps.
 MAX_PACKING_NOISE_MM = 2
 
-# Intervals, each with the sign (1 or -1) with which its amount enters a sum.
-SignedIntervals = list[tuple[int, Interval]]
-
 
 def distribute_precipitation(fields: ValuesByInterval, epoch_hours: range) -> NDArray[np.float32]:
     """Return mm in a row for each hour and a column for each cell, with NaN for unknown values."""
     hourly_mm = create_unknown_values(fields, epoch_hours)
-    adjacent_hours: dict[int, list[int]] = defaultdict(list)
-    for start, end in sorted(fields):
-        adjacent_hours[start].append(end)
-        adjacent_hours[end].append(start)
-
-    for start, end in pairwise(sorted(adjacent_hours)):
-        terms = _find_terms(adjacent_hours, start, end)
-        if terms is None or end - start > MAX_STEP_HOURS:
+    totals_mm: dict[int, NDArray[np.float32]] = {}
+    for start, end in pairwise(sorted({hour for interval in fields for hour in interval})):
+        if start not in totals_mm:
+            totals_mm = _accumulate_from(start, fields)
+        if end not in totals_mm or end - start > MAX_STEP_HOURS:
             continue
-        step_mm = np.sum([sign * fields[interval] for sign, interval in terms], axis=0)
+        step_mm = totals_mm[end] - totals_mm[start]
         if (step_mm < -MAX_PACKING_NOISE_MM).any():
             raise InvalidRunError(
                 f"mislabelled precipitation: the total decreases by {-np.nanmin(step_mm):.1f} mm "
@@ -42,23 +36,24 @@ def distribute_precipitation(fields: ValuesByInterval, epoch_hours: range) -> ND
     return _round_conserving_total(hourly_mm)
 
 
-def _find_terms(
-    adjacent_hours: dict[int, list[int]], start: int, end: int
-) -> SignedIntervals | None:
-    """Express start–end with the fewest published intervals: 9–12 is 6–12 minus 6–9.
+def _accumulate_from(origin_hour: int, fields: ValuesByInterval) -> dict[int, NDArray[np.float32]]:
+    """Return the total since `origin_hour` at each hour that a chain of intervals connects to it.
 
-    This is a breadth-first search in the graph whose nodes are hours and whose edges are intervals.
+    The search is breadth-first, so each total has the packing noise of the fewest fields: 0–12 is
+    preferred to 0–6 plus 6–12.
     """
-    terms_by_hour: dict[int, SignedIntervals] = {start: []}
-    queue = deque([start])
-    while queue and end not in terms_by_hour:
+    totals_mm = {origin_hour: np.zeros(1, np.float32)}
+    queue = deque([origin_hour])
+    while queue:
         hour = queue.popleft()
-        for other_hour in adjacent_hours[hour]:
-            if other_hour not in terms_by_hour:
-                term = (1, (hour, other_hour)) if hour < other_hour else (-1, (other_hour, hour))
-                terms_by_hour[other_hour] = [*terms_by_hour[hour], term]
-                queue.append(other_hour)
-    return terms_by_hour.get(end)
+        for (start, end), amount_mm in fields.items():
+            if start == hour and end not in totals_mm:
+                totals_mm[end] = totals_mm[hour] + amount_mm
+                queue.append(end)
+            elif end == hour and start not in totals_mm:
+                totals_mm[start] = totals_mm[hour] - amount_mm
+                queue.append(start)
+    return totals_mm
 
 
 def _round_conserving_total(hourly_mm: NDArray[np.float32]) -> NDArray[np.float32]:
