@@ -13,6 +13,7 @@ from fastapi import APIRouter, FastAPI
 from dev.app import create_dev_app
 from dev.data_directory import DEV_DATA_DIRECTORY, create_temporary_data_directory
 from dryline.logs import configure_logging
+from dryline.middleware import access_log
 
 
 def serve_dev_app(
@@ -28,6 +29,8 @@ def serve_dev_app(
     DEV_DATA_DIRECTORY.mkdir(exist_ok=True)
     if not is_temporary:
         configure_logging()
+        # The app's fake push service polls /dev/pushes every second.
+        access_log.logger.addFilter(lambda record: "/dev/" not in record.getMessage())
 
     @asynccontextmanager
     async def print_address(_app: FastAPI) -> AsyncIterator[None]:

@@ -3,15 +3,12 @@
 from pathlib import Path
 
 from fastapi import FastAPI
-from fastapi.middleware.cors import CORSMiddleware
 
 from dev.controls import DevControls, FaultInjectionMiddleware
 from dev.push_sender import RecordingPushSender
 from dev.router import router
 from dryline.app import create_app
 from dryline.settings import Settings
-
-PREVIEW_ORIGIN_PATTERN = r"http://(127\.0\.0\.1|localhost):\d+"
 
 
 def create_dev_app(data_directory: Path) -> FastAPI:
@@ -21,10 +18,4 @@ def create_dev_app(data_directory: Path) -> FastAPI:
     app.state.dev_controls = controls
     app.include_router(router)
     app.add_middleware(FaultInjectionMiddleware, controls)
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origin_regex=PREVIEW_ORIGIN_PATTERN,
-        allow_methods=["*"],
-        allow_headers=["*"],
-    )
     return app

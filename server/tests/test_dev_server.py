@@ -106,15 +106,6 @@ def test_reset_restores_the_real_clock(client):
     assert datetime.now(UTC).year > 2020
 
 
-@pytest.mark.parametrize(
-    ("origin", "is_allowed"), [("http://127.0.0.1:5173", True), ("https://example.com", False)]
-)
-def test_only_loopback_origins_can_read_responses(client, origin, is_allowed):
-    response = client.get("/dev/state", headers={"Origin": origin})
-
-    assert ("Access-Control-Allow-Origin" in response.headers) == is_allowed
-
-
 def test_temporary_server_prints_its_address(tmp_path):
     with run_temporary_server(tmp_path) as server:
         assert server.log_path.read_text() == f"Dryline dev server: {server.url}\n"
