@@ -15,6 +15,7 @@ from dev.device_client import DESTINATION_ID, build_destination_body, build_devi
 from dev.grib_writer import write_model_run
 from dryline.cli import cli
 from dryline.forecasts.grid import Grid
+from tests.eccodes import requires_eccodes
 
 DESTINATION_SUBPATH = f"/destinations/{DESTINATION_ID}"
 EDGE_NUMBERS = [float("nan"), float("inf"), 1e308, 10**400, 2**63, -0.0, 5e-324, 90, -90, 180, -180]
@@ -68,6 +69,7 @@ def test_forecast_handles_any_query(client, parameters):
     assert_accepted_or_rejected(send_query(client, "/forecast", parameters))
 
 
+@requires_eccodes
 @pytest.mark.usefixtures("global_model_run")
 @share_fixtures
 @given(
