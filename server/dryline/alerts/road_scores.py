@@ -90,7 +90,11 @@ def score_point(
 ) -> dict[RoadKey, list[AlertCandidate]]:
     """Score `roads`, which share their coordinates and elevation, from one forecast."""
     forecast = forecast_service.load_hours(
-        lat=roads[0].lat, lon=roads[0].lon, elevation_m=roads[0].elevation_m, now=now
+        lat=roads[0].lat,
+        lon=roads[0].lon,
+        elevation_m=roads[0].elevation_m,
+        now=now,
+        day_count=CHECKED_DAY_COUNT,
     )
     days = list_riding_days(forecast, now=now, day_count=CHECKED_DAY_COUNT)
     complete_days = [day for day in days if not day.is_incomplete]

@@ -67,11 +67,16 @@ class StubForecastService:
         self.errors_by_lat = {}
         self.load_count = 0
 
-    def load_hours(self, *, lat, lon, elevation_m, now):
+    def load_hours(self, *, lat, lon, elevation_m, now, day_count):
         self.load_count += 1
         if lat in self.errors_by_lat:
             raise self.errors_by_lat[lat]
-        return build_hours(now, time_zone_name=self.time_zone_name, get_weather=self._build_row)
+        return build_hours(
+            now,
+            day_count=day_count,
+            time_zone_name=self.time_zone_name,
+            get_weather=self._build_row,
+        )
 
     def _build_row(self, local_time):
         gust_penalty = 100 - self.scores.get(local_time.date(), 0)

@@ -18,13 +18,15 @@ IDEAL_WEATHER = {
 }
 
 
-def build_hours(now, *, time_zone_name="Europe/Rome", get_weather=lambda local_time: {}):
+def build_hours(
+    now, *, day_count=1, time_zone_name="Europe/Rome", get_weather=lambda local_time: {}
+):
     """Build ideal weather with daylight from 06:00 to 21:00, for the period that `now` selects.
 
     `get_weather(local_time)` overrides JSON fields of one row, or returns None to omit the row.
     """
     time_zone = load_time_zone(time_zone_name)
-    period = build_forecast_period(now.astimezone(time_zone).date(), time_zone)
+    period = build_forecast_period(now.astimezone(time_zone).date(), time_zone, day_count)
     return [
         HourWeather.model_validate(
             {"time": local_time, "isDay": 6 <= local_time.hour < 21} | IDEAL_WEATHER | overrides
