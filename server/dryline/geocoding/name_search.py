@@ -10,6 +10,8 @@ from dryline.geocoding.ranking import PARTIAL_QUALIFIER_PENALTY, ROAD_PROMINENCE
 from dryline.geocoding.tables import SCORE_BAND_WIDTH, places, search_keys
 
 MAX_RESULT_COUNT = 10
+# Each word of a query can cost two statements; the words after these are ignored.
+MAX_WORD_COUNT = 16
 # Well above MAX_RESULT_COUNT, because one city can match under many spellings.
 MAX_PREFIX_ROW_COUNT = 60
 # Bounds the work for a word such as "san", which is part of thousands of names.
@@ -43,7 +45,7 @@ _SELECT_BY_KEY_AND_KEYWORD = (
 
 def find_place_ids(connection: Connection, query: str) -> list[int]:
     """Return the IDs of the places that match `query`, best first."""
-    words = split_words(query)
+    words = split_words(query)[:MAX_WORD_COUNT]
     matches = _match_words(connection, words) if words else []
     matches.sort(key=lambda match: match[1], reverse=True)
     return _list_distinct_ids(matches)[:MAX_RESULT_COUNT]
