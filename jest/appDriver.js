@@ -3,12 +3,20 @@ import {clearAllMockStorages} from '@react-native-async-storage/async-storage';
 import {act, configure, render, screen} from '@testing-library/react-native';
 import {createElement} from 'react';
 import {View} from 'react-native';
+import {getLocales} from 'react-native-localize';
 import {createDevServices} from '../dev/devServices';
 import {createPreviewServices} from '../dev/preview/previewServices';
 import {App} from '../src/App';
 import {findRoad} from '../src/catalog';
 import {setUpDevServer} from './devServer';
-import {buildDestination, seedStorage, setAppState, setOnline} from './storeBuilders';
+import {
+  buildCachedForecast,
+  buildDestination,
+  NOW_MS,
+  seedStorage,
+  setAppState,
+  setOnline,
+} from './storeBuilders';
 
 const STORAGE_WRITE_DELAY_MS = 20;
 const readRealTime = Date.now;
@@ -16,12 +24,16 @@ const readRealTime = Date.now;
 configure({asyncUtilTimeout: 15000});
 
 /** Exposes the screen's `url`, `onLoad` and `onError` to the test. */
-const TestWebView = props => createElement(View, {testID: 'web-view', ...props});
+export const TestWebView = props => createElement(View, {testID: 'web-view', ...props});
 
 /** Builds the saved destination of a catalogue road. */
 export function buildSavedRoad(catalogId, overrides) {
   const {id, ...road} = findRoad(catalogId);
   return buildDestination({...road, catalogId: id, ...overrides});
+}
+
+export function setPhoneLanguage(languageCode) {
+  getLocales.mockReturnValue([{languageCode}]);
 }
 
 const waitForStorageWrites = () =>
@@ -34,6 +46,7 @@ export function setUpAppTests() {
   beforeEach(() => {
     clearAllMockStorages();
     jest.clearAllMocks();
+    setPhoneLanguage('en');
     Date.now = readRealTime;
   });
 
@@ -80,13 +93,24 @@ export function setUpAppTests() {
     await devServer.setState({now: new Date(time).toISOString()});
   }
 
+  /**
+   * Starts at 08:00 on Saturday 4 July 2026 in the Alps, with Stelvio Pass and a fresh cached
+   * forecast built from `forecastOptions`, the options of buildForecast.
+   */
+  async function launchWithWeather(forecastOptions, launchOptions) {
+    const road = buildSavedRoad('stelvio-pass');
+    await setClock(NOW_MS);
+    const forecasts = [buildCachedForecast(road, forecastOptions)];
+    return launchApp({roads: [road], forecasts, ...launchOptions});
+  }
+
   /** Airplane mode: NetInfo reports it, and every request fails. */
   async function setAirplaneMode(isOn) {
     await devServer.setState({isFailing: isOn});
     await act(async () => setOnline(!isOn));
   }
 
-  return {devServer, startApp, launchApp, stopApp, setClock, setAirplaneMode};
+  return {devServer, startApp, launchApp, launchWithWeather, stopApp, setClock, setAirplaneMode};
 }
 
 export const returnToForeground = () => act(async () => setAppState('active'));

@@ -30,7 +30,7 @@ export {refreshForecasts} from './forecasts/refreshForecasts';
 export {selectIsOnline, selectNowMs} from './lifecycle/environmentSlice';
 export {startAppLifecycle} from './lifecycle/startAppLifecycle';
 export {retryHydration, selectHydrationStatus} from './persistence/hydrationSlice';
-export {selectEntitlement, selectIsPremium} from './premium/entitlementSlice';
+export {selectIsPremium} from './premium/entitlementSlice';
 export {
   FORECAST_DAY_COUNT,
   FREE_LIMITS,

@@ -13,13 +13,13 @@ export function useSaveDestination() {
   const openPaywall = usePaywall();
 
   return useMemo(() => {
-    async function saveDestination(addThunk) {
+    function saveDestination(addThunk) {
       // The second tap of a double tap arrives while the screen is closing.
       if (!navigation.isFocused()) {
         return;
       }
       Keyboard.dismiss();
-      const outcome = await dispatch(addThunk);
+      const outcome = dispatch(addThunk);
       if (outcome === 'added') {
         playSuccessHaptic();
         navigation.goBack();

@@ -37,7 +37,7 @@ export function BearingCompass({bearingDeg, onChange}) {
   const {colors} = useTheme();
   const handleTouch = touch => onChange(computeTouchBearing(touch));
   const gesture = useCompetingGestures(
-    usePanGesture({minDistance: 2, onUpdate: handleTouch}),
+    usePanGesture({testID: 'compass-drag', minDistance: 2, onUpdate: handleTouch}),
     useTapGesture({onActivate: handleTouch}),
   );
 

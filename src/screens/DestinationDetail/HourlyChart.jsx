@@ -30,6 +30,7 @@ export function HourlyChart({hours, isStale}) {
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState(null);
   const dragGesture = usePanGesture({
+    testID: 'chart-drag',
     // A vertical drag scrolls the screen instead.
     activeOffsetX: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
     failOffsetY: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],

@@ -15,11 +15,10 @@ import {
   purchasePremium,
   selectDestinationIds,
   selectDestinations,
-  selectEntitlement,
   selectIsPremium,
   selectIsReadOnly,
 } from '../index';
-import {FREE_ENTITLEMENT} from './entitlementSlice';
+import {FREE_ENTITLEMENT, selectEntitlement} from './entitlementSlice';
 
 setUpStoreTests();
 

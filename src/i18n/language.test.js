@@ -1,0 +1,12 @@
+import {getLocales} from 'react-native-localize';
+import {getDeviceLanguage} from './language';
+
+test.each([
+  [['de', 'en'], 'de'],
+  [['it', 'de', 'en'], 'de'],
+  [['fr'], 'en'],
+])('the device languages %j give "%s"', (languageCodes, expectedLanguage) => {
+  getLocales.mockReturnValue(languageCodes.map(languageCode => ({languageCode})));
+
+  expect(getDeviceLanguage()).toBe(expectedLanguage);
+});
