@@ -1,4 +1,4 @@
-import {fileURLToPath} from 'node:url';
+import path from 'node:path';
 import {defineConfig} from 'vite';
 
 const devServerUrl = process.env.DRYLINE_DEV_SERVER_URL ?? 'http://127.0.0.1:8000';
@@ -8,7 +8,7 @@ const apiUrl = process.env.DRYLINE_API_URL ?? devServerUrl;
 const extensions = ['.web.js', '.mjs', '.js', '.jsx', '.json'];
 
 export default defineConfig({
-  root: fileURLToPath(new URL('.', import.meta.url)),
+  root: import.meta.dirname,
   clearScreen: false,
   define: {__DEV__: 'true', global: 'globalThis'},
   resolve: {
@@ -18,6 +18,13 @@ export default defineConfig({
     mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    rolldownOptions: {
+      input: ['index.html', 'app.html'].map(page => path.join(import.meta.dirname, page)),
+    },
+  },
   server: {
     host: '127.0.0.1',
     port: 5173,
