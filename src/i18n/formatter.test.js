@@ -25,7 +25,7 @@ test.each([
   ['formatMonth', 3, {language: 'de'}, 'März'],
   ['formatDayName', {date: '2026-07-05', dayIndex: 1}, {}, 'Tomorrow'],
   ['formatDayName', {date: '2026-07-10', dayIndex: 6}, {}, 'Friday'],
-  ['formatDayName', {date: '2026-07-11', dayIndex: 7}, {}, 'Sat 11 Jul'],
+  ['formatDayName', {date: '2026-07-11', dayIndex: 7}, {}, 'Sat 11th'],
 ])('%s(%j) with %j is "%s"', (functionName, value, options, expectedText) => {
   expect(replaceNoBreakSpaces(buildFormatter(options)[functionName](value))).toBe(expectedText);
 });
