@@ -7,7 +7,7 @@ from pathlib import Path
 import numpy as np
 from numpy.typing import NDArray
 
-from dryline.forecasts.grid import Grid, normalize_longitude
+from dryline.forecasts.grid import Bounds, Grid, normalize_longitude
 from dryline.forecasts.hours import SECONDS_PER_HOUR, to_epoch_hour
 from dryline.forecasts.importing.errors import ForecastImportError
 from dryline.forecasts.importing.grib_filter import GribMessage
@@ -44,6 +44,14 @@ class Field:
     grid: Grid
     start_hour: int
     end_hour: int
+
+    def crop_grid(self, bounds: Bounds | None) -> Grid:
+        cropped_grid = self.grid.crop(bounds) if bounds else self.grid
+        if cropped_grid is None:
+            raise ForecastImportError(
+                f"{self.path}: --bounds does not overlap the grid of {self.grid}"
+            )
+        return cropped_grid
 
 
 def parse_field(message: GribMessage, path: Path) -> Field | None:

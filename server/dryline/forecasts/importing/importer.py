@@ -16,10 +16,9 @@ from sqlalchemy.orm import sessionmaker
 from dryline.database import begin_write
 from dryline.forecasts.database import DATABASE_FILE_NAME, create_forecast_engine
 from dryline.forecasts.grid import Bounds
+from dryline.forecasts.importing.decoder import decode_files
 from dryline.forecasts.importing.errors import ForecastImportError, InvalidRunError
-from dryline.forecasts.importing.fields import convert_values, parse_field
-from dryline.forecasts.importing.grib_filter import read_messages
-from dryline.forecasts.importing.run_builder import ModelRunBuilder
+from dryline.forecasts.importing.run_builder import build_model_run
 from dryline.forecasts.importing.spool import FieldSpool
 from dryline.forecasts.importing.writer import ImportSummary, write_run
 
@@ -38,16 +37,18 @@ def import_model_run(
     report_progress: Callable[[ImportStage, float], None] = lambda stage, fraction: None,
 ) -> ImportSummary:
     """Raises ForecastImportError or ForecastDatabaseError, and then has changed nothing."""
+    report_decoding = partial(report_progress, ImportStage.DECODING)
+    report_writing = partial(report_progress, ImportStage.WRITING)
     engine = create_forecast_engine(data_directory)
     try:
         # The system's temporary directory can be in memory. The file has no name, so not even a
         # killed import leaves it behind.
         with TemporaryFile(dir=data_directory) as spool_file:
-            builder = ModelRunBuilder(FieldSpool(spool_file), bounds=bounds, now=now)
-            _decode_files(paths, builder, partial(report_progress, ImportStage.DECODING))
-            run = builder.build_run()
+            spool = FieldSpool(spool_file)
+            fields = decode_files(paths, spool, bounds=bounds, report_progress=report_decoding)
+            with closing(fields):
+                run = build_model_run(fields, spool, bounds=bounds, now=now)
             with begin_write(sessionmaker(engine)) as session:
-                report_writing = partial(report_progress, ImportStage.WRITING)
                 return write_run(session, run, now=now, report_progress=report_writing)
     except InvalidRunError as error:
         other_files = f" and {len(paths) - 1} more" if len(paths) > 1 else ""
@@ -62,19 +63,6 @@ def import_model_run(
     finally:
         _truncate_write_ahead_log(engine)
         engine.dispose()
-
-
-def _decode_files(
-    paths: Sequence[Path], builder: ModelRunBuilder, report_progress: Callable[[float], None]
-) -> None:
-    for file_index, path in enumerate(paths):
-        with closing(read_messages(path)) as messages:
-            for message in messages:
-                if field := parse_field(message, path):
-                    builder.add_field(field, convert_values(message, field))
-                file_fraction = int(message.keys["offset"]) / path.stat().st_size
-                report_progress((file_index + file_fraction) / len(paths))
-    report_progress(1)
 
 
 def _truncate_write_ahead_log(engine: Engine) -> None:

@@ -1,11 +1,9 @@
-"""Collects fields, and checks that together they are one complete model run."""
+"""Checks that the decoded fields are one complete model run."""
 
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 
-import numpy as np
-from numpy.typing import NDArray
-
-from dryline.forecasts.grid import Bounds, Grid
+from dryline.forecasts.grid import Bounds
 from dryline.forecasts.hours import (
     FORECAST_DAY_COUNT,
     MAX_RUN_AGE_HOURS,
@@ -25,78 +23,60 @@ MAX_LEAD_HOURS = MAX_RUN_AGE_HOURS + FORECAST_DAY_COUNT * 24 + 2
 MAX_FUTURE_RUN_HOURS = 48
 
 
-class ModelRunBuilder:
-    def __init__(self, spool: FieldSpool, *, bounds: Bounds | None, now: datetime) -> None:
-        self._spool = spool
-        self._bounds = bounds
-        self._now = now
-        self._first_field: Field | None = None
-        self._first_weather_field: Field | None = None
-
-    def add_field(self, field: Field, values: NDArray[np.float64]) -> None:
-        self._check_model(field)
-        # Orography is constant: it can come from another run, and only its first field is used.
+def build_model_run(
+    fields: Iterable[Field], spool: FieldSpool, *, bounds: Bounds | None, now: datetime
+) -> ModelRun:
+    first_field = first_weather_field = None
+    for field in fields:
+        first_field = first_field or field
+        _check_model(field, first_field)
+        # Orography is constant, so it can come from another run.
         if field.variable != Variable.OROGRAPHY:
-            self._check_run_time(field)
-        elif self._spool.list_intervals(Variable.OROGRAPHY):
-            return
-        rows, columns = field.grid.locate_subgrid(self._crop_grid(field))
-        self._spool.add_field(field, values[np.ix_(rows, columns)])
+            first_weather_field = first_weather_field or field
+            _check_run_time(field, first_weather_field, now)
 
-    def build_run(self) -> ModelRun:
-        missing_variables = [
-            describe_variable(variable)
-            for variable in Variable
-            if not self._spool.list_intervals(variable)
-        ]
-        if missing_variables or self._first_weather_field is None:
-            raise InvalidRunError(f"missing variables: {', '.join(missing_variables)}")
+    missing_variables = [
+        describe_variable(variable) for variable in Variable if not spool.list_intervals(variable)
+    ]
+    if missing_variables or first_weather_field is None:
+        raise InvalidRunError(f"missing variables: {', '.join(missing_variables)}")
 
-        field = self._first_weather_field
-        run_hour = to_epoch_hour(field.run_time)
-        step_hours = [hour for hour, _ in self._spool.list_intervals(Variable.TEMPERATURE)]
-        return ModelRun(
-            centre=field.centre,
-            grid=self._crop_grid(field),
-            run_hour=run_hour,
-            # The hour that starts at the last step has no precipitation total.
-            epoch_hours=range(
-                max(step_hours[0], run_hour), min(step_hours[-1], run_hour + MAX_LEAD_HOURS)
-            ),
-            spool=self._spool,
+    run_hour = to_epoch_hour(first_weather_field.run_time)
+    step_hours = [hour for hour, _ in spool.list_intervals(Variable.TEMPERATURE)]
+    return ModelRun(
+        centre=first_weather_field.centre,
+        grid=first_weather_field.crop_grid(bounds),
+        run_hour=run_hour,
+        # The hour that starts at the last step has no precipitation total.
+        epoch_hours=range(
+            max(step_hours[0], run_hour), min(step_hours[-1], run_hour + MAX_LEAD_HOURS)
+        ),
+        spool=spool,
+    )
+
+
+def _check_model(field: Field, first: Field) -> None:
+    if field.centre != first.centre:
+        raise ForecastImportError(
+            f"{field.path}: different models: {field.variable} is from centre {field.centre}, "
+            f"but {first.path} is from centre {first.centre}"
+        )
+    if field.grid != first.grid:
+        raise ForecastImportError(
+            f"{field.path}: different grids: {field.variable} has {field.grid}, "
+            f"but {first.path} has {first.grid}"
         )
 
-    def _check_model(self, field: Field) -> None:
-        first = self._first_field = self._first_field or field
-        if field.centre != first.centre:
-            raise ForecastImportError(
-                f"{field.path}: different models: {field.variable} is from centre {field.centre}, "
-                f"but {first.path} is from centre {first.centre}"
-            )
-        if field.grid != first.grid:
-            raise ForecastImportError(
-                f"{field.path}: different grids: {field.variable} has {field.grid}, "
-                f"but {first.path} has {first.grid}"
-            )
 
-    def _check_run_time(self, field: Field) -> None:
-        first = self._first_weather_field = self._first_weather_field or field
-        if field.run_time != first.run_time:
-            raise ForecastImportError(
-                f"{field.path}: different runs: {field.variable} is from "
-                f"{format_utc_time(field.run_time)}, but {first.variable} in {first.path} is from "
-                f"{format_utc_time(first.run_time)}. Import one run at a time"
-            )
-        if field.run_time > self._now + timedelta(hours=MAX_FUTURE_RUN_HOURS):
-            raise ForecastImportError(
-                f"{field.path}: mislabelled run time: {format_utc_time(field.run_time)} is more "
-                f"than {MAX_FUTURE_RUN_HOURS} hours in the future"
-            )
-
-    def _crop_grid(self, field: Field) -> Grid:
-        grid = field.grid.crop(self._bounds) if self._bounds else field.grid
-        if grid is None:
-            raise ForecastImportError(
-                f"{field.path}: --bounds does not overlap the grid of {field.grid}"
-            )
-        return grid
+def _check_run_time(field: Field, first: Field, now: datetime) -> None:
+    if field.run_time != first.run_time:
+        raise ForecastImportError(
+            f"{field.path}: different runs: {field.variable} is from "
+            f"{format_utc_time(field.run_time)}, but {first.variable} in {first.path} is from "
+            f"{format_utc_time(first.run_time)}. Import one run at a time"
+        )
+    if field.run_time > now + timedelta(hours=MAX_FUTURE_RUN_HOURS):
+        raise ForecastImportError(
+            f"{field.path}: mislabelled run time: {format_utc_time(field.run_time)} is more "
+            f"than {MAX_FUTURE_RUN_HOURS} hours in the future"
+        )

@@ -5,6 +5,7 @@ keeps the memory of an import independent of the number of cells times the numbe
 """
 
 import os
+from threading import Lock
 from typing import IO
 
 import numpy as np
@@ -23,13 +24,18 @@ ValuesByInterval = dict[Interval, NDArray[np.float32]]
 class FieldSpool:
     def __init__(self, file: IO[bytes]) -> None:
         self._file = file
+        self._write_lock = Lock()
         self._offsets: dict[Variable, dict[Interval, int]] = {variable: {} for variable in Variable}
 
     def add_field(self, field: Field, values: NDArray[np.float64]) -> None:
-        """Append one value for each cell. A repeat of a variable's interval replaces it."""
-        offset = self._file.seek(0, os.SEEK_END)
-        self._file.write(values.astype(np.float32).tobytes())
-        self._offsets[field.variable][field.start_hour, field.end_hour] = offset
+        """Append one value for each cell, replacing a field of the same interval. Thread-safe."""
+        offsets = self._offsets[field.variable]
+        with self._write_lock:
+            # GFS repeats the same orography at every step.
+            if field.variable == Variable.OROGRAPHY and offsets:
+                return
+            offsets[field.start_hour, field.end_hour] = self._file.seek(0, os.SEEK_END)
+            self._file.write(values.astype(np.float32).tobytes())
 
     def list_intervals(self, variable: Variable) -> list[Interval]:
         return sorted(self._offsets[variable])
