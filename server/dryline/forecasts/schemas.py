@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import AwareDatetime, Field, PlainSerializer, WithJsonSchema
 
-from dryline.schemas import ApiModel
+from dryline.schemas import ApiModel, ElevationM, Latitude, Longitude
 
 # pydantic writes a zero offset as "Z"; isoformat gives every row the same "+HH:MM" layout.
 LocalTime = Annotated[
@@ -11,6 +11,12 @@ LocalTime = Annotated[
     PlainSerializer(lambda local_time: local_time.isoformat(), when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
+
+
+class ForecastParameters(ApiModel):
+    lat: Latitude
+    lon: Longitude
+    elevation_m: ElevationM | None = None
 
 
 class Hazard(StrEnum):
