@@ -4,16 +4,16 @@ import {MIN_TOUCH_TARGET_SIZE} from '../theme';
 import {ScoreBadge} from './ScoreBadge';
 import {useBandColors} from './useBandColors';
 
-/** Returns the MapView pin of `destination`. `today` is missing until a forecast is cached. */
-export function createScorePin({destination, today, isStale}, {t}) {
+/** Returns the MapView pin of `destination`. `day` is missing until a forecast is cached. */
+export function createScorePin({destination, day, isStale}, {t}) {
   const {id, name, lat, lon} = destination;
-  const score = today ? describeScore(today, {t}) : t('day.noScore');
+  const score = day ? describeScore(day, {t}) : t('day.noScore');
   return {
     id,
     lat,
     lon,
     label: joinLabelParts([name, score]),
-    marker: <ScorePin day={today} isStale={isStale} />,
+    marker: <ScorePin day={day} isStale={isStale} />,
   };
 }
 

@@ -27,7 +27,7 @@ export function SwitchRow({isOn, onChange, disabled, ...rowProps}) {
           <Switch
             value={isOn}
             thumbColor={colors.onPrimary}
-            trackColor={{false: colors.switchTrack, true: colors.primary}}
+            trackColor={{false: colors.outline, true: colors.primary}}
           />
         </View>
       </ListRow>

@@ -1,4 +1,5 @@
 // Sentences about a day or a destination that more than one screen shows.
+import {listHazardPeriods} from '../scoring';
 
 const DETAIL_SEPARATOR = ' · ';
 
@@ -19,9 +20,14 @@ export function describeLocation({country, elevationM}, {t, formatter}) {
   ]);
 }
 
-/** Returns one phrase for each hazard: ["Heavy rain from 16:00"]. */
-export function describeHazards(hazards, {t}) {
-  return hazards.map(({type, startTime}) => t(`hazards.${type}.summary`, {startTime}));
+/** Returns "Strong gusts 06:00–07:00, 14:00–16:00". */
+export function describeHazard({day, type}, {t}) {
+  const periods = listHazardPeriods(day.hours, type).map(period => t('formats.period', period));
+  return t('hazards.summary', {name: t(`hazards.${type}.name`), periods: periods.join(', ')});
+}
+
+export function describeHazards(day, {t}) {
+  return day.hazards.map(({type}) => describeHazard({day, type}, {t}));
 }
 
 /** Returns one short label for each fact that limits what the score of `day` means. */
@@ -44,9 +50,5 @@ export function describeScore(day, {t}) {
     day.score === null
       ? t(`day.unscored.${day.unscoredReason}.title`)
       : t('day.scoreLabel', {score: day.score, band: t(`bands.${day.band}`)});
-  return joinLabelParts([
-    score,
-    ...describeHazards(day.hazards, {t}),
-    ...describeCaveats(day, {t}),
-  ]);
+  return joinLabelParts([score, ...describeHazards(day, {t}), ...describeCaveats(day, {t})]);
 }

@@ -68,6 +68,13 @@ export function createFormatter({t, language, tempUnit, distanceUnit}) {
       return formatDate(date, dayIndex < DAYS_PER_WEEK ? 'weekday' : 'shortDate');
     },
 
+    /** Adds "local time" where the destination's clock differs from the phone's. */
+    formatBestWindow({bestWindowStart: startTime, bestWindowEnd: endTime, hours}) {
+      const {time} = hours.find(hour => hour.isInWindow).weather;
+      const isPhoneOffset = moment.parseZone(time).utcOffset() === moment(time).utcOffset();
+      return t(isPhoneOffset ? 'formats.period' : 'formats.localPeriod', {startTime, endTime});
+    },
+
     /** Formats `timeMs` in the phone's time zone, with the date unless it is that of `nowMs`. */
     formatTimestamp(timeMs, nowMs) {
       const time = moment(timeMs).locale(language);

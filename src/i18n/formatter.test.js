@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import moment from 'moment';
+import {scoreDay} from '../../jest/scoringBuilders';
 import {createI18n} from './createI18n';
 import {createFormatter} from './formatter';
 
@@ -48,4 +50,13 @@ test.each([
   const timeMs = Date.parse('2026-07-04T08:05');
 
   expect(buildFormatter().formatTimestamp(timeMs, Date.parse(now))).toBe(expectedText);
+});
+
+test.each([
+  [moment('2026-07-04T12:00').format('Z'), false],
+  ['-09:30', true],
+])('a window at UTC offset %s says "local time": %s', (utcOffset, isLabelExpected) => {
+  const text = buildFormatter().formatBestWindow(scoreDay({utcOffset}));
+
+  expect(text.endsWith(' local time')).toBe(isLabelExpected);
 });

@@ -5,8 +5,8 @@ import {selectGear} from './gear';
 import {scoreHour} from './hourScore';
 import {
   addDays,
+  addHour,
   countDaysBetween,
-  formatTime,
   getLocalDate,
   getLocalNowMs,
   HOUR_MS,
@@ -38,7 +38,6 @@ function isComplete(hours, date) {
 
 function buildScoredFields(window, dayHours, {ridingStyle, nowMs}) {
   const score = roundHalfUp(window.meanScore);
-  const lastHour = window.hours.at(-1);
   const meanPenalties = computeMeanPenalties(window);
   const windowWeather = summarizeWeather(window);
   return {
@@ -47,7 +46,7 @@ function buildScoredFields(window, dayHours, {ridingStyle, nowMs}) {
     unscoredReason: null,
     isOver: nowMs >= window.endMs,
     bestWindowStart: window.hours[0].startTime,
-    bestWindowEnd: formatTime(lastHour.localHour + 1, lastHour.localMinute),
+    bestWindowEnd: addHour(window.hours.at(-1).startTime),
     factors: Object.fromEntries(
       meanPenalties.map(([factor, penalty]) => [factor, roundHalfUp(penalty)]),
     ),

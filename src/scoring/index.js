@@ -1,2 +1,3 @@
 export {computeDayScores, getScoreBand} from './dayScores';
-export {getLocalDate} from './localTime';
+export {addHour, getLocalDate} from './localTime';
+export {listHazardPeriods} from './notices';

@@ -22,6 +22,12 @@ export function formatTime(hour, minute) {
   return `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
 }
 
+/** Returns the time one hour after `time`, both as HH:mm on one date. */
+export function addHour(time) {
+  const [hour, minute] = time.split(':').map(Number);
+  return formatTime(hour + 1, minute);
+}
+
 function formatDate(timestampMs) {
   return new Date(timestampMs).toISOString().slice(0, 10);
 }

@@ -1,6 +1,7 @@
 // What the score hides, since it looks at the best window only.
 import parameters from '../generated/scoringParameters.json';
 import {computeSum, isBelow} from './arithmetic';
+import {addHour} from './localTime';
 
 /** Lists each hazard of `dayHours` once, with the time of its first hour, earliest first. */
 export function listHazards(dayHours) {
@@ -9,6 +10,20 @@ export function listHazards(dayHours) {
     type,
     startTime: dayHours.find(hour => hour.weather.hazards?.includes(type)).startTime,
   }));
+}
+
+/** Lists each unbroken run of a DayScore's `hours` that has the hazard `type`. */
+export function listHazardPeriods(hours, type) {
+  const periods = [];
+  for (const {startTime} of hours.filter(({weather}) => weather?.hazards.includes(type))) {
+    const endTime = addHour(startTime);
+    if (periods.at(-1)?.endTime === startTime) {
+      periods.at(-1).endTime = endTime;
+    } else {
+      periods.push({startTime, endTime});
+    }
+  }
+  return periods;
 }
 
 function isRainy(hours) {
@@ -24,8 +39,5 @@ export function findLateRain(dayHours, window) {
   if (isRainy(window.hours) || !isRainy(rainHours)) {
     return null;
   }
-  return {
-    startTime: rainHours[0].startTime,
-    totalPrecipMm: computeSum(rainHours.map(hour => hour.weather.precipMm)),
-  };
+  return {startTime: rainHours[0].startTime};
 }

@@ -29,15 +29,16 @@ function selectTemperatureReason({meanTempC, totalPrecipMm, meanWetnessMm}, ridi
   return isBelow(totalPrecipMm + meanWetnessMm, minRainMm) ? 'coldAndDry' : 'cold';
 }
 
-/** Returns the reason for the largest penalty, or 'ideal' when none reaches `minPoints`. */
+/** Returns the reason for the largest penalty, or 'ideal' with no rain and none of `minPoints`. */
 export function selectReason({window, windowWeather, meanPenalties, ridingStyle}) {
   const [factor, largestPenalty] = findMaximum(meanPenalties, ([, penalty]) => penalty);
+  const isRaining = !isBelow(windowWeather.totalPrecipMm, minRainMm);
   if (isBelow(largestPenalty, minPoints)) {
-    return 'ideal';
+    return isRaining ? 'rain' : 'ideal';
   }
   switch (factor) {
     case 'rain':
-      return isBelow(windowWeather.totalPrecipMm, minRainMm) ? 'rainChance' : 'rain';
+      return isRaining ? 'rain' : 'rainChance';
     case 'wetness':
       return selectWetnessReason(window);
     case 'temperature':

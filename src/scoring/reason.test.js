@@ -5,6 +5,7 @@ test.each([
   [{cloudPct: 14}, 'ideal'],
   [{cloudPct: 15}, 'cloud'],
   [{precipMm: 0.1, chanceRain: 80}, 'rain'],
+  [{precipMm: 0.05}, 'rain'],
   [{chanceRain: 45}, 'rainChance'],
   [{windKph: 40, gustKph: 40}, 'crosswind'],
   [{windKph: 40, gustKph: 60}, 'gusts'],

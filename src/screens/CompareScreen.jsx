@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {CacheNotice} from '../components/CacheNotice';
 import {Card} from '../components/Card';
 import {NavigationBar} from '../components/NavigationBar';
 import {Screen} from '../components/Screen';
@@ -37,6 +38,7 @@ export function CompareScreen() {
     <Screen>
       <NavigationBar title={t('compare.title')} />
       <View style={[contentPadding, styles.container]}>
+        <CacheNotice destinationIds={destinationIds} />
         <Card style={styles.card}>
           <Animated.ScrollView horizontal scrollEventThrottle={16} onScroll={handleScroll}>
             <View>
@@ -67,7 +69,7 @@ export function CompareScreen() {
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
+  container: {flex: 1, gap: spacing.sm},
   card: {flexShrink: 1, overflow: 'hidden'},
   rows: {paddingHorizontal: spacing.lg},
 });

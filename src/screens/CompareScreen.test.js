@@ -1,9 +1,9 @@
 import {screen, within} from '@testing-library/react-native';
 import {setUpAppTests} from '../../jest/appDriver';
-import {buildDestinations} from '../../jest/storeBuilders';
+import {buildCachedForecast, buildDestinations} from '../../jest/storeBuilders';
 import {pressButton} from '../../jest/userActions';
 
-const {launchApp, launchWithWeather} = setUpAppTests();
+const {launchWithWeather} = setUpAppTests();
 
 describe('with one road', () => {
   beforeEach(async () => {
@@ -26,7 +26,7 @@ describe('with one road', () => {
 
   test('a cell has the marker and the name of its hazard', () => {
     const cell = screen.getByRole('button', {
-      name: 'Stelvio Pass, Sunday 5 July, Score 100 of 100, Perfect Ride, Snow from 16:00',
+      name: 'Stelvio Pass, Sunday 5 July, Score 100 of 100, Perfect Ride, Snow 16:00–17:00',
     });
 
     expect(within(cell).getByTestId('hazard-marker')).toBeVisible();
@@ -46,10 +46,31 @@ describe('with one road', () => {
   });
 });
 
-test('a grid of 100 roads mounts only its first rows', async () => {
-  await launchApp({scenario: 'not-covered', roads: buildDestinations(100), isPremium: true});
+test('marks the less certain days once they are unlocked', async () => {
+  await launchWithWeather({}, {isPremium: true});
 
   await pressButton('Compare');
 
-  expect(screen.getAllByRole('heading', {name: /^Road \d+/})).toHaveLength(8);
+  expect(screen.getByText('Less certain')).toBeVisible();
+});
+
+test('tags a road that has an incomplete day', async () => {
+  await launchWithWeather({
+    getWeather: ({dayIndex, hour}) => (dayIndex === 2 && hour === 2 ? null : {}),
+  });
+
+  await pressButton('Compare');
+
+  expect(screen.getByText('Incomplete forecast')).toBeVisible();
+});
+
+test('a grid of 100 roads mounts the cells of only its first rows', async () => {
+  const roads = buildDestinations(100);
+  const forecast = buildCachedForecast(roads[0]);
+  const forecasts = roads.map(road => ({...forecast, destinationId: road.id}));
+  await launchWithWeather({}, {roads, forecasts, isPremium: true});
+
+  await pressButton('Compare');
+
+  expect(screen.getAllByLabelText(/^Road \d+, .*Score 100/)).toHaveLength(80);
 });

@@ -53,7 +53,7 @@ export function DestinationDetailScreen({navigation, route}) {
         scrollEventThrottle={50}
         onScroll={handleScroll}
       >
-        <DestinationCard destination={destination} today={days?.[0]} isStale={isStale} />
+        <DestinationCard destination={destination} day={selectedDay} isStale={isStale} />
         {days ? (
           <>
             <CacheNotice destinationIds={[destinationId]} />
@@ -63,7 +63,7 @@ export function DestinationDetailScreen({navigation, route}) {
               isStale={isStale}
               onSelect={day => navigation.setParams({date: day.date})}
             />
-            <DaySummary day={selectedDay} isStale={isStale} />
+            <DaySummary destination={destination} day={selectedDay} isStale={isStale} />
             <DayNotices destination={destination} day={selectedDay} />
             {selectedDay.factors ? <FactorList day={selectedDay} /> : null}
             {selectedDay.gear ? <GearList gear={selectedDay.gear} /> : null}

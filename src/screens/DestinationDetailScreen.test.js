@@ -28,8 +28,8 @@ describe('a clear morning before a storm', () => {
   });
 
   test.each([
-    'Heavy rain from 14:00. Be off the pass by then.',
-    'Strong gusts from 14:00. Stay off exposed sections.',
+    'Heavy rain 14:00–16:00. Expect poor grip and visibility.',
+    'Strong gusts 14:00–16:00. Stay off exposed sections.',
     'Rain from 14:00, after your ride. Pack a rain suit.',
   ])('has the notice "%s"', notice => {
     expect(screen.getByText(notice)).toBeVisible();
@@ -49,10 +49,10 @@ describe('a clear morning before a storm', () => {
     expect(share.mock.lastCall[0].message.split('\n')).toEqual([
       'Stelvio Pass · Saturday 4 July',
       'Score 100 of 100, Perfect Ride',
-      'Ride 06:00–10:00',
-      'Dry and 22\u00a0°C in these hours.',
-      'Strong gusts from 14:00. Stay off exposed sections.',
-      'Heavy rain from 14:00. Be off the pass by then.',
+      expect.stringMatching(/^Ride 06:00–10:00/),
+      'No rain and 22\u00a0°C in these hours.',
+      'Strong gusts 14:00–16:00. Stay off exposed sections.',
+      'Heavy rain 14:00–16:00. Expect poor grip and visibility.',
       'Rain from 14:00, after your ride. Pack a rain suit.',
       'Forecast by Dryline',
     ]);
@@ -80,10 +80,13 @@ test('each factor shows its weather value in the chosen units', async () => {
   expect(screen.getByLabelText(/^Gusts/)).toHaveTextContent('GustsUp to 28 mph−15');
 });
 
-test('a day under 70 names its best hours without saying "Ride"', async () => {
-  await openDay(2, {weather: {tempC: 3}});
+test.each([
+  ['a score under 70', {tempC: 3}],
+  ['a hazard inside it', {hazards: ['snow']}],
+])('a window with %s is named without "Ride"', async (_description, weather) => {
+  await openDay(2, {weather});
 
-  expect(screen.getByText('Best 06:00–10:00')).toBeVisible();
+  expect(screen.getByText(/^Best 06:00–10:00/)).toBeVisible();
 });
 
 test('a day within the usual closure says which months those are', async () => {
@@ -136,7 +139,7 @@ describe('the hourly chart', () => {
   beforeEach(() =>
     openDay(1, {
       getWeather: ({dayIndex, hour}) =>
-        dayIndex === 0 && hour === 15 ? {tempC: -0.3, precipMm: 0.4, windKph: 12} : {},
+        dayIndex === 0 && hour === 15 ? {tempC: -0.3, precipMm: 0.4, windKph: 12, gustKph: 30} : {},
     }),
   );
 
@@ -146,7 +149,7 @@ describe('the hourly chart', () => {
     act(() => fireGestureHandler(getByGestureTestId('chart-drag'), [{x: 10}, {x: 90}, {x: 190}]));
 
     expect(getChart()).toHaveAccessibilityValue({
-      text: '15:00 · Score 21 · 0° · 0.4\u00a0mm · Wind 12\u00a0km/h',
+      text: '15:00 · Score 21 · 0° · 0.4\u00a0mm · Wind 12, gusts 30\u00a0km/h',
     });
   });
 

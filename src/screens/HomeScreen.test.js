@@ -40,7 +40,13 @@ describe('best ride ahead', () => {
     await setClock('2026-07-04T08:00+02:00');
     await launchApp({scenario: 'afternoon-storm', roads: ['sella-pass']});
 
-    expect(await screen.findByTestId('best-ride')).toHaveTextContent(/Heavy rain from 14:00/);
+    expect(await screen.findByTestId('best-ride')).toHaveTextContent(/Heavy rain 14:00–16:00/);
+  });
+
+  test('warns of rain after the window', async () => {
+    await launchWithWeather({getWeather: ({hour}) => (hour === 20 ? {precipMm: 2} : {})});
+
+    expect(screen.getByTestId('best-ride')).toHaveTextContent(/Rain from 20:00, after your ride/);
   });
 });
 
@@ -49,6 +55,12 @@ describe('a row', () => {
     await launchWithWeather(buildOneClearDay(2));
 
     expect(screen.getByText('Best: Monday, 100')).toBeVisible();
+  });
+
+  test('tags a best day after the fifth as less certain', async () => {
+    await launchWithWeather(buildOneClearDay(7), {isPremium: true});
+
+    expect(await findScoredRow('Stelvio Pass')).toHaveTextContent(/Sat 11th, 100Less certain/);
   });
 
   test('does not reveal a locked day', async () => {

@@ -57,6 +57,7 @@ export {requestPushPermission} from './push/registrationThunks';
 export {selectComparisonDates} from './scores/comparisonSelectors';
 export {selectDays} from './scores/daySelectors';
 export {
+  isWindowRecommended,
   MIN_RECOMMENDED_SCORE,
   selectBestDay,
   selectBestRide,

@@ -5,7 +5,7 @@ const sharedColors = {
   primary: BLUE,
   onPrimary: WHITE,
   logoSun: '#FFC94D',
-  switchTrack: '#8A8F9C',
+  outline: '#8A8F9C',
   backdrop: 'rgba(0, 0, 0, 0.55)',
 };
 

@@ -8,11 +8,19 @@ import {ScoreBadge} from '../../components/ScoreBadge';
 import {Tag} from '../../components/Tag';
 import {Touchable} from '../../components/Touchable';
 import {useLocalization} from '../../components/useLocalization';
-import {describeScore, joinLabelParts} from '../../i18n/descriptions';
+import {describeCaveats, describeScore, joinLabelParts} from '../../i18n/descriptions';
 import {selectDays, selectDestination, selectForecastStatus, selectIsStale} from '../../store';
 import {createStyleHook, radii, spacing} from '../../theme';
 
-/** One destination's scores for `dates`. Its name follows `scrollX`, so that it stays in view. */
+// The header marks the less certain dates, once for all rows.
+function describeRowCaveats(day, {t}) {
+  return describeCaveats({...day, isUncertain: false}, {t});
+}
+
+/**
+ * One destination's scores for `dates`. Its name follows `scrollX`, so that it stays in view. The
+ * tags beside the name apply to the cells with a dashed outline.
+ */
 export const ScoreRow = memo(function ScoreRow({
   destinationId,
   dates,
@@ -28,7 +36,11 @@ export const ScoreRow = memo(function ScoreRow({
   const status = useSelector(state => selectForecastStatus(state, destinationId));
   const isStale = useSelector(state => selectIsStale(state, destinationId));
 
-  function renderCell({date}) {
+  const tagLabels = days
+    ? [...new Set(days.flatMap(day => describeRowCaveats(day, {t})))]
+    : [t(`forecast.${status}`)];
+
+  function renderCell(date) {
     const day = days.find(candidate => candidate.date === date);
     // A destination in another time zone starts or ends one date apart from the rest.
     if (!day) {
@@ -50,7 +62,12 @@ export const ScoreRow = memo(function ScoreRow({
             <Icon glyph={Lock} color="textSecondary" size={16} />
           </View>
         ) : (
-          <ScoreBadge day={day} isStale={isStale} textVariant="bodyStrong" style={styles.cell} />
+          <ScoreBadge
+            day={day}
+            isStale={isStale}
+            textVariant="bodyStrong"
+            style={[styles.cell, describeRowCaveats(day, {t}).length > 0 && styles.caveatCell]}
+          />
         )}
       </Touchable>
     );
@@ -62,8 +79,9 @@ export const ScoreRow = memo(function ScoreRow({
         <AppText role="heading" variant="bodyStrong" style={styles.name}>
           {name}
         </AppText>
-        {days?.some(day => day.isUsuallyClosed) ? <Tag label={t('day.usuallyClosed')} /> : null}
-        {days ? null : <Tag label={t(`forecast.${status}`)} />}
+        {tagLabels.map(label => (
+          <Tag key={label} label={label} />
+        ))}
       </Animated.View>
       {days ? <View style={styles.cells}>{dates.map(renderCell)}</View> : null}
     </View>
@@ -76,5 +94,6 @@ const useStyles = createStyleHook(({colors}) => ({
   name: {maxWidth: '100%'},
   cells: {flexDirection: 'row', gap: spacing.xs},
   cell: {flexGrow: 1, paddingHorizontal: 0, borderRadius: radii.cell},
+  caveatCell: {borderWidth: 2, borderStyle: 'dashed', borderColor: colors.outline},
   lockedCell: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background},
 }));

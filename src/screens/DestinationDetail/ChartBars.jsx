@@ -12,19 +12,9 @@ const HEIGHT_PER_SCORE_POINT = 0.84;
 const BAR_GAP = 4;
 const PAST_HOUR_OPACITY = 0.35;
 const NOW_LABEL_WIDTH = 48;
-const HOURS_PER_TICK = 3;
 
 function computeBarHeight(hour) {
   return MIN_BAR_HEIGHT + (hour.score ?? 0) * HEIGHT_PER_SCORE_POINT;
-}
-
-/** Returns the axis labels, from the first hour's start to the last one's end: "06" or "06:30". */
-function buildTickLabels(hours) {
-  const [firstHour, minutes] = hours[0].startTime.split(':');
-  return Array.from({length: hours.length / HOURS_PER_TICK + 1}, (_, tickIndex) => {
-    const hour = String(Number(firstHour) + tickIndex * HOURS_PER_TICK).padStart(2, '0');
-    return minutes === '00' ? hour : `${hour}:${minutes}`;
-  });
 }
 
 /** Draws one bar for each hour, over a panel that marks the best window. */
@@ -72,13 +62,6 @@ export function ChartBars({hours, width, selectedIndex, isStale}) {
           <View style={[styles.nowLine, {backgroundColor: colors.text}]} />
         </View>
       ) : null}
-      <View style={styles.axis}>
-        {buildTickLabels(hours).map(label => (
-          <AppText key={label} variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.2}>
-            {label}
-          </AppText>
-        ))}
-      </View>
     </View>
   );
 }
@@ -110,5 +93,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   nowLine: {flex: 1, width: 1},
-  axis: {flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs},
 });

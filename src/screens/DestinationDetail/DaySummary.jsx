@@ -15,7 +15,7 @@ import {HourlyChart} from './HourlyChart';
 
 const ICON_BY_UNSCORED_REASON = {shortDaylight: Moon, noForecast: CalendarX};
 
-export function DaySummary({day, isStale}) {
+export function DaySummary({destination, day, isStale}) {
   const {t, formatter} = useLocalization();
   const isCompactLayout = useIsCompactLayout();
 
@@ -44,8 +44,10 @@ export function DaySummary({day, isStale}) {
               <Tag key={label} label={label} />
             ))}
           </View>
-          <AppText variant="heading">{describeWindow(day, {t})}</AppText>
-          <AppText color="textSecondary">{describeReason(day, {t, formatter})}</AppText>
+          <AppText variant="heading">{describeWindow(day, {t, formatter})}</AppText>
+          <AppText color="textSecondary">
+            {describeReason({destination, day}, {t, formatter})}
+          </AppText>
         </View>
       </View>
       <HourlyChart key={day.date} hours={day.hours} isStale={isStale} />

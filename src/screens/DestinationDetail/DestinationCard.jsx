@@ -10,14 +10,14 @@ import {describeLocation} from '../../i18n/descriptions';
 import {spacing} from '../../theme';
 import {MapThumbnail} from './MapThumbnail';
 
-export function DestinationCard({destination, today, isStale}) {
+export function DestinationCard({destination, day, isStale}) {
   const {t, formatter} = useLocalization();
   const navigation = useNavigation();
   const {name, webcamUrl} = destination;
 
   return (
     <InverseCard>
-      <MapThumbnail destination={destination} today={today} isStale={isStale} />
+      <MapThumbnail destination={destination} day={day} isStale={isStale} />
       <View style={styles.footer}>
         <View style={styles.texts}>
           <DestinationTitle name={name} />

@@ -6,6 +6,7 @@ import {playSelectionHaptic} from '../../components/haptics';
 import {useLocalization} from '../../components/useLocalization';
 import {joinDetails} from '../../i18n/descriptions';
 import {spacing} from '../../theme';
+import {ChartAxis} from './ChartAxis';
 import {ChartBars} from './ChartBars';
 
 const DRAG_START_DISTANCE = 8;
@@ -20,7 +21,10 @@ function describeHour({startTime, score, weather}, {t, formatter}) {
     score === null ? t('chart.dark') : t('chart.score', {score}),
     formatter.formatDegrees(weather.tempC),
     formatter.formatPrecipitation(weather.precipMm),
-    t('chart.wind', {speed: formatter.formatSpeed(weather.windKph)}),
+    t('chart.wind', {
+      wind: formatter.convertSpeed(weather.windKph),
+      gusts: formatter.formatSpeed(weather.gustKph),
+    }),
   ]);
 }
 
@@ -74,6 +78,7 @@ export function HourlyChart({hours, isStale}) {
           onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
         >
           <ChartBars hours={hours} width={width} selectedIndex={selectedIndex} isStale={isStale} />
+          <ChartAxis hours={hours} />
         </View>
       </GestureDetector>
       <AppText
@@ -89,6 +94,6 @@ export function HourlyChart({hours, isStale}) {
 }
 
 const styles = StyleSheet.create({
-  chart: {gap: spacing.xs},
+  chart: {gap: spacing.xs, paddingHorizontal: spacing.sm},
   readout: {textAlign: 'center'},
 });

@@ -11,15 +11,15 @@ import {useLocalization} from '../../components/useLocalization';
 import {useServices} from '../../services/ServicesContext';
 import {createStyleHook, spacing} from '../../theme';
 
-export function MapThumbnail({destination, today, isStale}) {
+export function MapThumbnail({destination, day, isStale}) {
   const {t, formatter} = useLocalization();
   const styles = useStyles();
   const navigation = useNavigation();
   const {MapView, configuration} = useServices();
   const {openInMapsApp} = useExternalLinks();
   const pins = useMemo(
-    () => [createScorePin({destination, today, isStale}, {t})],
-    [destination, today, isStale, t],
+    () => [createScorePin({destination, day, isStale}, {t})],
+    [destination, day, isStale, t],
   );
 
   if (!configuration.isMapAvailable) {

@@ -1,6 +1,9 @@
 import {findRoad} from '../../catalog';
-import {describeCaveats, joinDetails} from '../../i18n/descriptions';
-import {MIN_RECOMMENDED_SCORE} from '../../store';
+import {describeCaveats, describeHazard, joinDetails} from '../../i18n/descriptions';
+import {isWindowRecommended} from '../../store';
+
+// Lower catalogue roads include coasts and gorges, of which "at the top" would be untrue.
+const MIN_SUMMIT_M = 800;
 
 /** Formats the weather of the best window for the reason and factor strings. */
 export function formatWindowWeather(windowWeather, {formatter}) {
@@ -15,24 +18,24 @@ export function formatWindowWeather(windowWeather, {formatter}) {
   };
 }
 
-/** Says "Ride" only of a window that the app would recommend. */
-export function describeWindow(day, {t}) {
-  const isRecommended = day.score >= MIN_RECOMMENDED_SCORE && !day.isOver && !day.isIncomplete;
-  return t(isRecommended ? 'detail.window' : 'detail.bestHours', {
-    start: day.bestWindowStart,
-    end: day.bestWindowEnd,
-  });
+export function describeWindow(day, {t, formatter}) {
+  const window = formatter.formatBestWindow(day);
+  return t(isWindowRecommended(day) ? 'detail.window' : 'detail.bestHours', {window});
 }
 
-export function describeReason(day, {t, formatter}) {
-  return t(`reasons.${day.reason}`, formatWindowWeather(day.windowWeather, {formatter}));
+export function describeReason({destination, day}, {t, formatter}) {
+  const isSummit = destination.catalogId !== null && destination.elevationM >= MIN_SUMMIT_M;
+  return t(`reasons.${day.reason}`, {
+    ...formatWindowWeather(day.windowWeather, {formatter}),
+    context: isSummit ? 'summit' : undefined,
+  });
 }
 
 /** Returns one sentence or two for each risk that the score of `day` does not show. */
 export function describeWarnings({destination, day}, {t, formatter}) {
-  const warnings = day.hazards.map(({type, startTime}) =>
+  const warnings = day.hazards.map(({type}) =>
     t('notices.hazard', {
-      summary: t(`hazards.${type}.summary`, {startTime}),
+      summary: describeHazard({day, type}, {t}),
       advice: t(`hazards.${type}.advice`),
     }),
   );
@@ -64,7 +67,7 @@ export function buildShareText({destination, day}, localization) {
       ...describeCaveats(day, localization),
     ]),
     describeWindow(day, localization),
-    describeReason(day, localization),
+    describeReason({destination, day}, localization),
     ...describeWarnings({destination, day}, localization),
     t('detail.shareCredit'),
   ].join('\n');

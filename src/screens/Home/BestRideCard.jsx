@@ -4,13 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {DayTags} from '../../components/DayTags';
 import {DestinationTitle} from '../../components/DestinationTitle';
 import {InverseCard} from '../../components/InverseCard';
 import {Notice} from '../../components/Notice';
 import {ScoreGauge} from '../../components/ScoreGauge';
+import {TagList} from '../../components/TagList';
 import {useLocalization} from '../../components/useLocalization';
-import {describeHazards} from '../../i18n/descriptions';
+import {describeCaveats, describeHazards} from '../../i18n/descriptions';
 import {MIN_RECOMMENDED_SCORE, selectBestRide, selectDestination, selectIsStale} from '../../store';
 import {spacing, useIsCompactLayout} from '../../theme';
 
@@ -38,6 +38,10 @@ function Recommendation({destinationId, day}) {
   const destination = useSelector(state => selectDestination(state, destinationId));
   const isStale = useSelector(state => selectIsStale(state, destinationId));
   const {meanTempC, maxGustKph, maxChanceRain} = day.windowWeather;
+  const warnings = describeHazards(day, {t});
+  if (day.lateRain) {
+    warnings.push(t('notices.lateRain', {startTime: day.lateRain.startTime}));
+  }
 
   return (
     <>
@@ -50,17 +54,14 @@ function Recommendation({destinationId, day}) {
           <AppText color="textSecondary">
             {t('bestRide.time', {
               day: formatter.formatDayName(day),
-              start: day.bestWindowStart,
-              end: day.bestWindowEnd,
+              window: formatter.formatBestWindow(day),
             })}
           </AppText>
-          <DayTags day={day} />
+          <TagList labels={describeCaveats(day, {t})} />
         </View>
         <ScoreGauge isLarge day={day} isStale={isStale} />
       </View>
-      {day.hazards.length > 0 ? (
-        <Notice isWarning message={describeHazards(day.hazards, {t}).join('\n')} />
-      ) : null}
+      {warnings.length > 0 ? <Notice isWarning message={warnings.join('\n')} /> : null}
       <View style={styles.metrics}>
         <Metric
           label={t('bestRide.air', {unit: formatter.temperatureUnit})}

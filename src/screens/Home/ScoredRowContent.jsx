@@ -1,13 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
-import {DayTags} from '../../components/DayTags';
 import {HazardMarker} from '../../components/HazardMarker';
 import {ScoreGauge} from '../../components/ScoreGauge';
+import {TagList} from '../../components/TagList';
 import {Touchable} from '../../components/Touchable';
 import {useBandColors} from '../../components/useBandColors';
 import {useLocalization} from '../../components/useLocalization';
-import {describeHazards, describeScore, joinLabelParts} from '../../i18n/descriptions';
+import {
+  describeCaveats,
+  describeHazards,
+  describeScore,
+  joinLabelParts,
+} from '../../i18n/descriptions';
 import {selectBestDay, selectIsStale} from '../../store';
 import {spacing, useIsCompactLayout} from '../../theme';
 import {DayBars} from './DayBars';
@@ -26,14 +31,18 @@ export function ScoredRowContent({destination, days, onPress}) {
     : t(`day.unscored.${today.unscoredReason}.title`);
   const bestDayText =
     bestDay && t('home.bestDay', {day: formatter.formatDayName(bestDay), score: bestDay.score});
+  const todayCaveats = describeCaveats(today, {t});
+  const bestDayCaveats = bestDay
+    ? describeCaveats(bestDay, {t}).filter(caveat => !todayCaveats.includes(caveat))
+    : [];
   const label = joinLabelParts([
     destination.name,
     t('day.today'),
     describeScore(today, {t}),
     bestDayText,
-    ...describeHazards(bestDay?.hazards ?? [], {t}),
+    ...(bestDay ? describeHazards(bestDay, {t}) : []),
+    ...bestDayCaveats,
   ]);
-  const isUsuallyClosed = today.isUsuallyClosed || bestDay?.isUsuallyClosed;
   const dayBars = <DayBars days={days} isStale={isStale} />;
 
   return (
@@ -47,6 +56,7 @@ export function ScoredRowContent({destination, days, onPress}) {
           </AppText>
           <HazardMarker day={today} />
         </View>
+        <TagList labels={todayCaveats} />
         {bestDay ? (
           <View style={styles.line}>
             <AppText variant="caption" color="textSecondary" style={styles.lineText}>
@@ -55,7 +65,7 @@ export function ScoredRowContent({destination, days, onPress}) {
             <HazardMarker day={bestDay} />
           </View>
         ) : null}
-        <DayTags day={{...today, isUsuallyClosed}} />
+        <TagList labels={bestDayCaveats} />
         {isCompactLayout ? dayBars : null}
       </View>
       {isCompactLayout ? null : dayBars}

@@ -22,7 +22,7 @@ export function DestinationMap({destinations}) {
   const pins = useMemo(
     () =>
       destinations.map((destination, index) =>
-        createScorePin({destination, today: todayScores[index], isStale: staleFlags[index]}, {t}),
+        createScorePin({destination, day: todayScores[index], isStale: staleFlags[index]}, {t}),
       ),
     [destinations, todayScores, staleFlags, t],
   );

@@ -27,7 +27,7 @@ export function ThresholdSlider({value, onChange}) {
         tapToSeek
         value={initialValue}
         minimumTrackTintColor={colors.link}
-        maximumTrackTintColor={colors.switchTrack}
+        maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.link}
         style={styles.slider}
         onValueChange={onChange}

@@ -77,13 +77,20 @@ describe('the best ride', () => {
     expect(app.select(selectBestRide).destinationId).toBe(second.id);
   });
 
-  test('prefers a lower score on a road in season', async () => {
+  test('prefers a lower score without rain after the window', async () => {
+    const rainyEvenings = {getWeather: ({hour}) => (hour === 20 ? {precipMm: 1} : {})};
+    const app = await launchWithForecasts(rainyEvenings, {weather: {cloudPct: 100}});
+
+    expect(app.select(selectBestRide).destinationId).toBe(second.id);
+  });
+
+  test('prefers a road in season, even with hazards', async () => {
     const today = '2026-11-04';
     const app = await launchStore({
       destinations: [{...first, catalogId: 'stelvio-pass'}, second],
       forecasts: [
         buildCachedForecast(first, {today}),
-        buildCachedForecast(second, {today, weather: {cloudPct: 100}}),
+        buildCachedForecast(second, {today, weather: {cloudPct: 100}, ...STORMY_AFTERNOONS}),
       ],
     });
 
