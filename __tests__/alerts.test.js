@@ -71,6 +71,15 @@ describe('after a push for Monday', () => {
     expect(await screen.findByRole('tab', {selected: true})).toHaveAccessibleName(/^Monday 6 July/);
   });
 
+  test("a tap hides another screen's open sheet", async () => {
+    await pressButton('Settings');
+    await pressButton('Delete my data');
+
+    await act(async () => controls.tapLatestPush());
+
+    expect(screen.queryByText('Delete everything', {includeHiddenElements: true})).toBeNull();
+  });
+
   test('the banner can be dismissed', async () => {
     await pressButton('Dismiss alert');
 

@@ -39,7 +39,10 @@ test('a toast is announced to screen readers', async () => {
 
   await addCatalogRoad('Stelvio Pass');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Already saved');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Already saved',
+    {queue: true},
+  );
 });
 
 test('the status bar turns light over the dark paywall', async () => {

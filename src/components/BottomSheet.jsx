@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
@@ -15,6 +16,8 @@ export function BottomSheet({title, hasUnsavedChanges = false, onClose, children
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A tapped push can open another screen, which a visible modal would cover.
+  const isFocused = useIsFocused();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function handleCloseRequest() {
@@ -27,6 +30,7 @@ export function BottomSheet({title, hasUnsavedChanges = false, onClose, children
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

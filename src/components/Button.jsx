@@ -25,6 +25,7 @@ export function Button({
 
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy}
       style={[styles.button, !isSmall && styles.large, {backgroundColor: colors[background]}]}

@@ -10,7 +10,7 @@ const SMALL_GAUGE = {diameter: 60, strokeWidth: 5, textVariant: 'heading'};
 const LARGE_GAUGE = {diameter: 88, strokeWidth: 8, textVariant: 'largeTitle'};
 
 /** Ring around a day's score. Without a `day` or its score, the ring is empty. */
-export function ScoreGauge({day, isStale, isLarge = false}) {
+export function ScoreGauge({day, isStale, isLarge = false, ...viewProps}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {score = null, band} = day ?? {};
@@ -24,7 +24,13 @@ export function ScoreGauge({day, isStale, isLarge = false}) {
     score === null ? t('day.noScore') : t('day.scoreLabel', {score, band: t(`bands.${band}`)});
 
   return (
-    <View accessible role="img" aria-label={label} style={[styles.gauge, {width: diameter}]}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.gauge, {width: diameter}]}
+      {...viewProps}
+    >
       <Svg width={diameter} height={diameter}>
         <Circle {...ring} stroke={colors.control} />
         {score > 0 ? (

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,6 +7,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {dismissToast, selectToast} from '../store';
 import {createStyleHook, radii, spacing} from '../theme';
 import {AppText} from './AppText';
+import {IconButton} from './IconButton';
 import {useAnnouncement} from './useAnnouncement';
 
 const TOAST_DURATION_MS = 4500;
@@ -24,15 +26,31 @@ function Toast({toast}) {
   useAnnouncement(message);
 
   useEffect(() => {
+    if (toast.isPersistent) {
+      return undefined;
+    }
     const timeout = setTimeout(() => dispatch(dismissToast(toast.id)), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [dispatch, toast.id]);
+  }, [dispatch, toast]);
 
   return (
-    <View style={[styles.toast, {bottom: insets.bottom + spacing.lg}]}>
+    <View
+      style={[
+        styles.toast,
+        !toast.isPersistent && styles.transientToast,
+        {bottom: insets.bottom + spacing.lg},
+      ]}
+    >
       <AppText variant="bodyStrong" color="background" style={styles.message}>
         {message}
       </AppText>
+      {toast.isPersistent ? (
+        <IconButton
+          icon={X}
+          label={t('toasts.dismiss')}
+          onPress={() => dispatch(dismissToast(toast.id))}
+        />
+      ) : null}
     </View>
   );
 }
@@ -42,11 +60,14 @@ const useStyles = createStyleHook(({colors, shadows}) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.text,
     boxShadow: shadows.overlay,
-    pointerEvents: 'none',
   },
-  message: {textAlign: 'center'},
+  transientToast: {pointerEvents: 'none'},
+  message: {flex: 1},
 }));

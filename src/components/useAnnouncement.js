@@ -5,7 +5,8 @@ import {AccessibilityInfo} from 'react-native';
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      // VoiceOver drops an unqueued announcement when a tap or a new screen starts other speech.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
     }
   }, [message]);
 }

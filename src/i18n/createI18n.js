@@ -17,5 +17,8 @@ export function createI18n(language) {
     // Strings go into <Text>, which does not parse HTML.
     interpolation: {escapeValue: false},
   });
+  // The built-in format constructs an Intl.NumberFormat for each distinct value.
+  const numberFormat = new Intl.NumberFormat(language);
+  i18n.services.formatter.add('number', value => numberFormat.format(value));
   return i18n;
 }

@@ -6,7 +6,7 @@ const METRES_PER_FOOT = 0.3048;
 const MM_PER_INCH = 25.4;
 const DAYS_PER_WEEK = 7;
 
-function roundTo(value, decimalCount = 0) {
+function roundToDecimals(value, decimalCount = 0) {
   const scale = 10 ** decimalCount;
   // Adding 0 turns -0 into 0, which Intl.NumberFormat would otherwise print as "-0".
   return Math.round(value * scale) / scale + 0;
@@ -18,10 +18,9 @@ export function createFormatter({t, language, tempUnit, distanceUnit}) {
   const temperatureUnit = t(`units.${tempUnit}`);
   const speedUnit = t(isImperial ? 'units.mph' : 'units.kph');
 
-  // i18next passes every value on to Intl.NumberFormat, which reserves the name `unit`.
-  const formatQuantity = (value, symbol) => t('formats.quantity', {value, symbol});
-  const convertTemperature = tempC => roundTo(tempUnit === 'F' ? tempC * 1.8 + 32 : tempC);
-  const convertKm = km => roundTo(isImperial ? km / KM_PER_MILE : km);
+  const formatQuantity = (value, unit) => t('formats.quantity', {value, unit});
+  const convertTemperature = tempC => roundToDecimals(tempUnit === 'F' ? tempC * 1.8 + 32 : tempC);
+  const convertKm = km => roundToDecimals(isImperial ? km / KM_PER_MILE : km);
 
   /** `date` is a calendar date (YYYY-MM-DD); `formatName` is a key under `formats`. */
   const formatDate = (date, formatName) =>
@@ -42,17 +41,17 @@ export function createFormatter({t, language, tempUnit, distanceUnit}) {
     formatDistance: km => formatQuantity(convertKm(km), t(`units.${distanceUnit}`)),
 
     formatCoordinates: ({lat, lon}) =>
-      t('formats.coordinates', {lat: roundTo(lat, 3), lon: roundTo(lon, 3)}),
+      t('formats.coordinates', {lat: roundToDecimals(lat, 3), lon: roundToDecimals(lon, 3)}),
 
     formatElevation: metres =>
       isImperial
-        ? formatQuantity(roundTo(metres / METRES_PER_FOOT), t('units.ft'))
+        ? formatQuantity(roundToDecimals(metres / METRES_PER_FOOT), t('units.ft'))
         : formatQuantity(metres, t('units.m')),
 
     formatPrecipitation: mm =>
       isImperial
-        ? formatQuantity(roundTo(mm / MM_PER_INCH, 3), t('units.in'))
-        : formatQuantity(roundTo(mm, 1), t('units.mm')),
+        ? formatQuantity(roundToDecimals(mm / MM_PER_INCH, 3), t('units.in'))
+        : formatQuantity(roundToDecimals(mm, 1), t('units.mm')),
 
     /** `month` counts from 1. */
     formatMonth: month => moment.localeData(language).months()[month - 1],

@@ -23,7 +23,7 @@ export function getScoreBand(score) {
 }
 
 /** Whether every row exists from the previous day's first riding hour through `date`'s last. */
-function isComplete(hours, date) {
+function isDayComplete(hours, date) {
   const findIndex = (hourDate, localHour) =>
     hours.findIndex(hour => hour.localHour === localHour && hour.date === hourDate);
   const firstIndex = findIndex(addDays(date, -1), ridingHours.first);
@@ -114,7 +114,7 @@ export function computeDayScores(hourlyWeather, options) {
       date,
       dayIndex,
       computedAt,
-      isIncomplete: !isComplete(hours, date),
+      isIncomplete: !isDayComplete(hours, date),
       isUncertain: dayIndex >= certainDayCount,
       hours: chartHours,
       hazards: listHazards(dayHours),

@@ -36,10 +36,20 @@ test('miles change the speed unit and leave the temperature unit', async () => {
   expect(screen.getByTestId('best-ride')).toHaveTextContent(/Air, °C22Gusts, mph/);
 });
 
-test('the alert threshold reaches the server', async () => {
-  fireEvent(screen.getByLabelText('Alert me from a score of'), 'valueChange', 72);
+test('a dragged alert threshold reaches the server', async () => {
+  const slider = screen.getByTestId('threshold-slider', {includeHiddenElements: true});
+
+  fireEvent(slider, 'slidingComplete', 72);
 
   await waitForServerDevice(devServer, {alertThreshold: 72});
+});
+
+test('a screen reader can adjust the alert threshold', () => {
+  const slider = screen.getByLabelText('Alert me from a score of');
+
+  fireEvent(slider, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});
+
+  expect(slider).toHaveAccessibilityValue({text: '84'});
 });
 
 test('quiet hours reach the server', async () => {

@@ -29,9 +29,6 @@ export function WebcamScreen({route}) {
     return () => clearTimeout(timeout);
   }, [status]);
 
-  // An HTTP error page also finishes loading, after its error.
-  const handleLoad = () => setStatus(current => (current === 'loading' ? 'loaded' : current));
-
   return (
     <Screen>
       <NavigationBar title={name} />
@@ -50,7 +47,7 @@ export function WebcamScreen({route}) {
           <WebView
             url={url}
             style={styles.page}
-            onLoad={handleLoad}
+            onLoad={() => setStatus('loaded')}
             onError={() => setStatus('failed')}
           />
           {status === 'loading' ? (

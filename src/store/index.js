@@ -54,7 +54,7 @@ export {
 export {openPushBanner} from './push/messageThunks';
 export {selectPushPermission} from './push/registrationSlice';
 export {requestPushPermission} from './push/registrationThunks';
-export {selectComparisonDates} from './scores/comparisonSelectors';
+export {selectComparisonDates, selectFirstUncertainDate} from './scores/comparisonSelectors';
 export {selectDays} from './scores/daySelectors';
 export {
   isWindowRecommended,

@@ -19,8 +19,8 @@ export function EditSheet({destination, onClose}) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  const name = parseName(nameText);
-  const webcamUrl = parseWebcamUrl(webcamText);
+  const parsedName = parseName(nameText);
+  const parsedWebcamUrl = parseWebcamUrl(webcamText);
   const hasUnsavedChanges =
     nameText !== destination.name ||
     webcamText !== savedWebcamText ||
@@ -33,11 +33,15 @@ export function EditSheet({destination, onClose}) {
 
   function handleSave() {
     setHasSubmitted(true);
-    if (name.errorCode || webcamUrl.errorCode) {
+    if (parsedName.errorCode || parsedWebcamUrl.errorCode) {
       return;
     }
     dispatch(
-      editDestination(destination.id, {name: name.value, webcamUrl: webcamUrl.value, shaded}),
+      editDestination(destination.id, {
+        name: parsedName.value,
+        webcamUrl: parsedWebcamUrl.value,
+        shaded,
+      }),
     );
     onClose();
   }
@@ -62,7 +66,7 @@ export function EditSheet({destination, onClose}) {
         autoCorrect={false}
         enterKeyHint="done"
         value={nameText}
-        errorMessage={describeError(name)}
+        errorMessage={describeError(parsedName)}
         onChangeText={setNameText}
       />
       <TextField
@@ -73,7 +77,7 @@ export function EditSheet({destination, onClose}) {
         autoCorrect={false}
         enterKeyHint="done"
         value={webcamText}
-        errorMessage={describeError(webcamUrl)}
+        errorMessage={describeError(parsedWebcamUrl)}
         onChangeText={setWebcamText}
       />
       <SwitchRow

@@ -1,8 +1,14 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import {AppText} from '../../components/AppText';
 import {playSelectionHaptic} from '../../components/haptics';
+import {useAdjustableProps} from '../../components/useAdjustableProps';
 import {useLocalization} from '../../components/useLocalization';
 import {joinDetails} from '../../i18n/descriptions';
 import {spacing} from '../../theme';
@@ -10,7 +16,6 @@ import {ChartAxis} from './ChartAxis';
 import {ChartBars} from './ChartBars';
 
 const DRAG_START_DISTANCE = 8;
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 function describeHour({startTime, score, weather}, {t, formatter}) {
   if (!weather) {
@@ -33,13 +38,21 @@ export function HourlyChart({hours, isStale}) {
   const {t, formatter} = useLocalization();
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState(null);
-  const dragGesture = usePanGesture({
-    testID: 'chart-drag',
-    // A vertical drag scrolls the screen instead.
-    activeOffsetX: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
-    failOffsetY: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
-    onBegin: handleTouch,
-    onUpdate: handleTouch,
+  const gesture = useCompetingGestures(
+    usePanGesture({
+      testID: 'chart-drag',
+      // A vertical drag scrolls the screen instead.
+      activeOffsetX: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
+      failOffsetY: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
+      onUpdate: handleTouch,
+    }),
+    useTapGesture({maxDistance: DRAG_START_DISTANCE, onActivate: handleTouch}),
+  );
+  const readout = selectedIndex === null ? '' : describeHour(hours[selectedIndex], {t, formatter});
+  const adjustableProps = useAdjustableProps({
+    label: t('chart.label'),
+    valueText: readout,
+    onStep: step => selectHour(selectedIndex === null ? 0 : selectedIndex + step),
   });
 
   useEffect(() => {
@@ -47,9 +60,6 @@ export function HourlyChart({hours, isStale}) {
       playSelectionHaptic();
     }
   }, [selectedIndex]);
-
-  const readout =
-    selectedIndex === null ? null : describeHour(hours[selectedIndex], {t, formatter});
 
   function selectHour(index) {
     setSelectedIndex(Math.min(Math.max(index, 0), hours.length - 1));
@@ -59,22 +69,12 @@ export function HourlyChart({hours, isStale}) {
     selectHour(Math.floor((x / width) * hours.length));
   }
 
-  function handleAccessibilityAction({nativeEvent}) {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    selectHour(selectedIndex === null ? 0 : selectedIndex + step);
-  }
-
   return (
     <View style={styles.chart}>
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={gesture}>
         <View
-          accessible
+          {...adjustableProps}
           collapsable={false}
-          accessibilityRole="adjustable"
-          aria-label={t('chart.label')}
-          aria-valuetext={readout ?? ''}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
           onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
         >
           <ChartBars hours={hours} width={width} selectedIndex={selectedIndex} isStale={isStale} />
@@ -87,7 +87,7 @@ export function HourlyChart({hours, isStale}) {
         color={readout ? 'text' : 'textSecondary'}
         style={styles.readout}
       >
-        {readout ?? t('chart.hint')}
+        {readout || t('chart.hint')}
       </AppText>
     </View>
   );

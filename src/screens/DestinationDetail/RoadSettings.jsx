@@ -21,14 +21,14 @@ export function RoadSettings({destination}) {
   const {t} = useTranslation();
   const openPaywall = usePaywall();
   const isReadOnly = useSelector(state => selectIsReadOnly(state, destination.id));
-  const [openSheet, setOpenSheet] = useState(null);
+  const [activeSheet, setActiveSheet] = useState(null);
 
   const bearingText =
     destination.bearingDeg === null
       ? t('bearing.notSet')
       : t('formats.degrees', {value: destination.bearingDeg});
 
-  const closeSheet = () => setOpenSheet(null);
+  const closeSheet = () => setActiveSheet(null);
 
   return (
     <Section title={t('roadSettings.title')}>
@@ -41,7 +41,7 @@ export function RoadSettings({destination}) {
               icon={Trash}
               label={t('editRoad.delete')}
               labelColor="danger"
-              onPress={() => setOpenSheet('delete')}
+              onPress={() => setActiveSheet('delete')}
             />
           </RowGroup>
         </>
@@ -52,20 +52,20 @@ export function RoadSettings({destination}) {
             icon={Compass}
             label={t('bearing.title')}
             value={bearingText}
-            onPress={() => setOpenSheet('bearing')}
+            onPress={() => setActiveSheet('bearing')}
           />
           <ActionRow
             icon={Pencil}
             label={t('roadSettings.edit')}
-            onPress={() => setOpenSheet('edit')}
+            onPress={() => setActiveSheet('edit')}
           />
         </RowGroup>
       )}
-      {openSheet === 'bearing' ? (
+      {activeSheet === 'bearing' ? (
         <BearingSheet destination={destination} onClose={closeSheet} />
       ) : null}
-      {openSheet === 'edit' ? <EditSheet destination={destination} onClose={closeSheet} /> : null}
-      {openSheet === 'delete' ? (
+      {activeSheet === 'edit' ? <EditSheet destination={destination} onClose={closeSheet} /> : null}
+      {activeSheet === 'delete' ? (
         <BottomSheet title={t('editRoad.deleteTitle')} onClose={closeSheet}>
           <DeleteConfirmation destination={destination} onCancel={closeSheet} />
         </BottomSheet>

@@ -28,7 +28,7 @@ export function PendingRowContent({destination, onPress}) {
         style={[rowStyles.row, styles.summary]}
         onPress={onPress}
       >
-        <ScoreGauge />
+        <ScoreGauge aria-hidden />
         <View style={rowStyles.texts}>
           <AppText variant="subheading">{destination.name}</AppText>
           <AppText variant="caption" color="textSecondary">

@@ -47,7 +47,7 @@ export function ScoredRowContent({destination, days, onPress}) {
 
   return (
     <Touchable aria-label={label} style={rowStyles.row} onPress={onPress}>
-      <ScoreGauge day={today} isStale={isStale} />
+      <ScoreGauge aria-hidden day={today} isStale={isStale} />
       <View style={rowStyles.texts}>
         <AppText variant="subheading">{destination.name}</AppText>
         <View style={styles.line}>

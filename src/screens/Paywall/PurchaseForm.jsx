@@ -10,8 +10,9 @@ import {OptionCard} from '../../components/OptionCard';
 import {purchasePremium, showToast} from '../../store';
 import {spacing} from '../../theme';
 
-const FAILURE_KEY_BY_STATUS = {
+const NOTICE_KEY_BY_STATUS = {
   failed: 'paywall.purchaseFailed',
+  pending: 'paywall.purchasePending',
   unavailable: 'toasts.billingUnavailable',
 };
 
@@ -21,7 +22,7 @@ export function PurchaseForm({products}) {
   const [productId, setProductId] = useState(products[0].id);
   const [status, setStatus] = useState('idle');
 
-  const failureKey = FAILURE_KEY_BY_STATUS[status];
+  const noticeKey = NOTICE_KEY_BY_STATUS[status];
 
   async function handleSubscribe() {
     setStatus('purchasing');
@@ -46,7 +47,7 @@ export function PurchaseForm({products}) {
         </OptionCard>
       ))}
       <View style={styles.footer}>
-        {failureKey ? <FailureNotice message={t(failureKey)} /> : null}
+        {noticeKey ? <FailureNotice message={t(noticeKey)} /> : null}
         <Button
           label={t('paywall.subscribe')}
           isBusy={status === 'purchasing'}

@@ -12,7 +12,7 @@ const HTTPS_URL_PATTERN =
   /^https:\/\/[\w\u00a1-\uffff-]+(\.[\w\u00a1-\uffff-]+)+(:\d{1,5})?([/?#]\S*)?$/;
 
 /** Drops lone surrogates, which the server rejects, and collapses whitespace and controls. */
-export function normalizeText(text) {
+export function sanitizeText(text) {
   return Array.from(text)
     .filter(character => !LONE_SURROGATE_PATTERN.test(character))
     .join('')
@@ -26,11 +26,11 @@ export function countCodePoints(text) {
 }
 
 export function truncateName(text) {
-  return Array.from(normalizeText(text)).slice(0, MAX_NAME_LENGTH).join('').trimEnd();
+  return Array.from(sanitizeText(text)).slice(0, MAX_NAME_LENGTH).join('').trimEnd();
 }
 
 export function parseName(text) {
-  const name = normalizeText(text);
+  const name = sanitizeText(text);
   if (name === '') {
     return {errorCode: 'nameEmpty'};
   }

@@ -1,4 +1,4 @@
-import {countCodePoints, normalizeText} from '../destinations/inputParsers';
+import {countCodePoints, sanitizeText} from '../destinations/inputParsers';
 import {selectIsOnline} from '../lifecycle/environmentSlice';
 
 export const MAX_QUERY_LENGTH = 100;
@@ -9,7 +9,7 @@ export const MAX_QUERY_LENGTH = 100;
  */
 export function searchPlaces(text, abortSignal) {
   return async (_dispatch, getState, {api}) => {
-    const query = normalizeText(text);
+    const query = sanitizeText(text);
     if (query === '') {
       return {status: 'found', places: []};
     }

@@ -1,7 +1,7 @@
 import {createSlice, nanoid} from '@reduxjs/toolkit';
 
-/** These report a loss and are raised only once, so they reappear after the toast that hid them. */
-const RETAINED_CODES = [
+/** These report a loss and are raised only once, so they stay until the rider dismisses them. */
+const PERSISTENT_CODES = [
   'deletionSyncRejected',
   'premiumLapsed',
   'profileSyncRejected',
@@ -15,10 +15,12 @@ export const toastsSlice = createSlice({
   initialState: [],
   reducers: {
     showToast: {
-      prepare: ({code, values = {}}) => ({payload: {id: nanoid(), code, values}}),
+      prepare: ({code, values = {}}) => ({
+        payload: {id: nanoid(), code, values, isPersistent: PERSISTENT_CODES.includes(code)},
+      }),
       reducer: (toasts, {payload: toast}) => [
         toast,
-        ...toasts.filter(({code}) => code !== toast.code && RETAINED_CODES.includes(code)),
+        ...toasts.filter(({code, isPersistent}) => isPersistent && code !== toast.code),
       ],
     },
     dismissToast: (toasts, {payload: id}) => toasts.filter(toast => toast.id !== id),
