@@ -49,7 +49,7 @@ test('a drag across the chart selects the hour under the pointer', async ({app, 
   const {x, y, width} = await chart.boundingBox();
   await page.mouse.move(x + (width * 8.5) / 15, y + 50, {steps: 10});
 
-  await expect(app.getByText('14:00 · Score 0 · 22° · 8 mm')).toBeVisible();
+  await expect(app.getByText('14:00 · Score 0 22° · 8 mm')).toBeVisible();
 });
 
 test('a purchase from a locked day opens that day', async ({app}) => {

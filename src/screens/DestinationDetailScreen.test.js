@@ -149,7 +149,7 @@ describe('the hourly chart', () => {
     act(() => fireGestureHandler(getByGestureTestId('chart-drag'), [{x: 10}, {x: 90}, {x: 190}]));
 
     expect(getChart()).toHaveAccessibilityValue({
-      text: '15:00 · Score 21 · 0° · 0.4\u00a0mm · Wind 12, gusts 30\u00a0km/h',
+      text: '15:00 · Score 21\n0° · 0.4\u00a0mm · Wind 12, gusts 30\u00a0km/h',
     });
   });
 

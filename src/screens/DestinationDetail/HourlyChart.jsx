@@ -21,9 +21,11 @@ function describeHour({startTime, score, weather}, {t, formatter}) {
   if (!weather) {
     return joinDetails([startTime, t('chart.noWeather')]);
   }
-  return joinDetails([
+  const scoreLine = joinDetails([
     startTime,
     score === null ? t('chart.dark') : t('chart.score', {score}),
+  ]);
+  const weatherLine = joinDetails([
     formatter.formatDegrees(weather.tempC),
     formatter.formatPrecipitation(weather.precipMm),
     t('chart.wind', {
@@ -31,6 +33,7 @@ function describeHour({startTime, score, weather}, {t, formatter}) {
       gusts: formatter.formatSpeed(weather.gustKph),
     }),
   ]);
+  return `${scoreLine}\n${weatherLine}`;
 }
 
 /** Hourly scores. A touch, a drag or a screen reader's adjust gesture selects an hour. */
