@@ -1,4 +1,5 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const PERIODS_BETWEEN_INITIALS = /\b([a-z])\.(?=[a-z]\b)/g;
 // Everything but ASCII letters and digits, and the Unicode blocks of the non-Latin scripts.
 const SEPARATORS = /[^a-z0-9\u0370-\u1fff\u3040-\ud7af]+/g;
 // These letters have no Unicode decomposition.
@@ -12,6 +13,7 @@ export function normalizeText(text) {
     .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
     .replace(/[ßæœøđłı]/g, letter => ASCII_BY_LETTER[letter])
+    .replace(PERIODS_BETWEEN_INITIALS, '$1')
     .replace(SEPARATORS, ' ')
     .trim();
 }

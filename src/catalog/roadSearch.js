@@ -1,7 +1,20 @@
 import {computeDistanceKm} from './distance';
 import {listSpellings, normalizeText} from './normalization';
 
-const COUNTRY_ABBREVIATIONS = {AE: ['UAE'], GB: ['UK'], NZ: ['NZ'], US: ['USA']};
+const COUNTRY_ALIASES = {
+  AE: ['UAE', 'VAE'],
+  CZ: ['Czech Republic', 'Tschechische Republik'],
+  GB: ['UK', 'GB', 'Great Britain', 'Großbritannien'],
+  NZ: ['NZ'],
+  US: ['USA', 'United States of America', 'Vereinigte Staaten von Amerika'],
+};
+// Riders add these to names that lack them: "St Gotthard", "Grossglockner Pass".
+const GENERIC_WORDS = [
+  ...['pass', 'passo', 'col', 'puerto', 'joch'],
+  ...['road', 'route', 'highway', 'strasse'],
+  ...['st', 'saint', 'sankt', 'mt', 'mount'],
+  ...['the', 'de', 'del', 'di', 'du'],
+];
 // "glockner" should find Grossglockner, but "usa" should not find Babusar Pass.
 const MIN_INFIX_LENGTH = 4;
 const MATCH_RANK = {namePrefix: 0, nameWords: 1, areaWords: 2, infix: 3};
@@ -14,7 +27,7 @@ export function buildRoadIndex(roads, countryNamesByCode) {
   const countryTexts = new Map();
   const getCountryText = code => {
     if (!countryTexts.has(code)) {
-      const names = [...(countryNamesByCode[code] ?? []), ...(COUNTRY_ABBREVIATIONS[code] ?? [])];
+      const names = [...(countryNamesByCode[code] ?? []), ...(COUNTRY_ALIASES[code] ?? [])];
       countryTexts.set(code, names.flatMap(listSpellings).join(' '));
     }
     return countryTexts.get(code);
@@ -37,16 +50,35 @@ export function buildRoadIndex(roads, countryNamesByCode) {
 
 /**
  * Returns `{road, distanceKm}` for each road that matches every word of `query`: nearest first
- * with a `position`, and otherwise best match first, then by name.
+ * with a `position`, and otherwise best match first, then by name. If no road matches, the search
+ * is repeated without the generic words.
  */
 export function searchRoadIndex(roadIndex, query, {position = null} = {}) {
-  const roads = findMatchingRoads(roadIndex, normalizeText(query));
+  const roads = findRoadsWithFallback(roadIndex, normalizeText(query));
   if (!position) {
     return roads.map(road => ({road, distanceKm: null}));
   }
   return roads
     .map(road => ({road, distanceKm: computeDistanceKm(position, road)}))
     .sort((first, second) => first.distanceKm - second.distanceKm);
+}
+
+function findRoadsWithFallback(roadIndex, normalizedQuery) {
+  const roads = findMatchingRoads(roadIndex, normalizedQuery);
+  if (roads.length > 0) {
+    return roads;
+  }
+  const specificQuery = removeGenericWords(normalizedQuery);
+  const canRetry = specificQuery !== '' && specificQuery !== normalizedQuery;
+  return canRetry ? findMatchingRoads(roadIndex, specificQuery) : [];
+}
+
+/** Also removes their prefixes, so that a road stays listed while such a word is being typed. */
+function removeGenericWords(normalizedQuery) {
+  return normalizedQuery
+    .split(' ')
+    .filter(word => !GENERIC_WORDS.some(genericWord => genericWord.startsWith(word)))
+    .join(' ');
 }
 
 function findMatchingRoads(roadIndex, normalizedQuery) {
