@@ -20,6 +20,7 @@ class ForecastPeriod:
     next_midnight: datetime
     epoch_hours: range
     local_times: tuple[datetime, ...]
+    iso_local_times: tuple[str, ...]
 
 
 def to_epoch_hour(instant: datetime) -> int:
@@ -43,11 +44,13 @@ def build_forecast_period(today: date, time_zone: ZoneInfo, day_count: int) -> F
         to_epoch_hour(midnight) - HISTORY_HOUR_COUNT,
         to_epoch_hour(midnight + timedelta(days=day_count)),
     )
+    local_times = tuple(_to_local_time(epoch_hour, time_zone) for epoch_hour in epoch_hours)
     return ForecastPeriod(
         today=today,
         next_midnight=(midnight + timedelta(days=1)).astimezone(UTC),
         epoch_hours=epoch_hours,
-        local_times=tuple(_to_local_time(epoch_hour, time_zone) for epoch_hour in epoch_hours),
+        local_times=local_times,
+        iso_local_times=tuple(local_time.isoformat() for local_time in local_times),
     )
 
 

@@ -7,11 +7,14 @@ from datetime import datetime
 
 from cachetools import LRUCache
 from fastapi.concurrency import run_in_threadpool
+from pydantic_core import to_json
 
-from dryline.forecasts.service import HOUR_LIST_ADAPTER, ForecastService
+from dryline.forecasts.service import ForecastService
 
 # A body is at most about 6 KB, so the cache stays under 25 MB.
 MAX_ENTRY_COUNT = 4096
+# The default of 9 takes twice as long, for a body that is about 5% smaller.
+GZIP_LEVEL = 7
 
 
 @dataclass(frozen=True)
@@ -49,9 +52,8 @@ class ForecastResponseCache:
         self, lat: float, lon: float, elevation_m: float | None, revision: Hashable, now: datetime
     ) -> _CacheEntry:
         forecast = self._service.load_forecast(lat=lat, lon=lon, elevation_m=elevation_m, now=now)
-        body = HOUR_LIST_ADAPTER.dump_json(forecast.hours, by_alias=True)
         return _CacheEntry(
-            gzipped_body=gzip.compress(body),
+            gzipped_body=gzip.compress(to_json(forecast.rows), GZIP_LEVEL),
             revision=revision,
             created_at=now,
             expires_at=forecast.expires_at,

@@ -22,9 +22,12 @@ HOUR_LIST_ADAPTER = TypeAdapter(list[HourWeather])
 
 @dataclass(frozen=True)
 class Forecast:
-    """`hours` hold until `expires_at`, unless the store's revision changes first."""
+    """`rows` hold until `expires_at`, unless the store's revision changes first.
 
-    hours: list[HourWeather]
+    A row is the JSON form of a HourWeather, so that the route encodes it without building a model.
+    """
+
+    rows: list[dict[str, object]]
     expires_at: datetime
 
 
@@ -51,7 +54,7 @@ class ForecastService:
         query = ForecastQuery(lat=lat, lon=lon, elevation_m=elevation_m, period=period, now=now)
         series = self._store.load_series(query)
         return Forecast(
-            hours=_build_hours(series.records, query),
+            rows=_build_rows(series.records, query),
             expires_at=min(series.expires_at, period.next_midnight),
         )
 
@@ -64,10 +67,11 @@ class ForecastService:
         now: datetime,
         day_count: int = FORECAST_DAY_COUNT,
     ) -> list[HourWeather]:
-        """Return the hours of `load_forecast`, for callers that cache nothing."""
-        return self.load_forecast(
+        """Return the rows of `load_forecast` as models."""
+        forecast = self.load_forecast(
             lat=lat, lon=lon, elevation_m=elevation_m, now=now, day_count=day_count
-        ).hours
+        )
+        return HOUR_LIST_ADAPTER.validate_python(forecast.rows)
 
     def get_revision(self) -> Hashable:
         return self._store.get_revision()
@@ -76,13 +80,13 @@ class ForecastService:
         return self._store.get_latest_run_time()
 
 
-def _build_hours(records: NDArray[np.void], query: ForecastQuery) -> list[HourWeather]:
+def _build_rows(records: NDArray[np.void], query: ForecastQuery) -> list[dict[str, object]]:
     # Hazards come from the rounded values, so that a row never contradicts its own hazards.
     temp_c = _round_temperature(_correct_temperature(records, query.elevation_m))
     gust_kph = np.maximum(records["gust_kph"], records["wind_kph"]).round(1)
     precip_mm = np.where(records["is_known"], records["precip_mm"], 0).round(2)
     columns = {
-        "time": query.period.local_times,
+        "time": query.period.iso_local_times,
         "tempC": temp_c.tolist(),
         "windKph": records["wind_kph"].round(1).tolist(),
         "gustKph": gust_kph.tolist(),
@@ -94,9 +98,7 @@ def _build_hours(records: NDArray[np.void], query: ForecastQuery) -> list[HourWe
         "hazards": derive_hazards(temp_c=temp_c, gust_kph=gust_kph, precip_mm=precip_mm),
     }
     known_rows = compress(zip(*columns.values(), strict=True), records["is_known"])
-    return HOUR_LIST_ADAPTER.validate_python(
-        [dict(zip(columns, row, strict=True)) for row in known_rows]
-    )
+    return [dict(zip(columns, row, strict=True)) for row in known_rows]
 
 
 def _correct_temperature(
