@@ -67,14 +67,20 @@ def import_forecast(
     _print_summary(summary, elapsed_seconds=time.monotonic() - start_time)
 
 
+def _describe_hours(epoch_hours: list[int]) -> str:
+    if not epoch_hours:
+        return "0"
+    start_time = format_utc_time(from_epoch_hour(epoch_hours[0]))
+    end_time = format_utc_time(from_epoch_hour(epoch_hours[-1] + 1))
+    return f"{len(epoch_hours)}, from {start_time} to {end_time}"
+
+
 def _print_summary(summary: ImportSummary, *, elapsed_seconds: float) -> None:
-    start_time = format_utc_time(from_epoch_hour(summary.epoch_hours.start))
-    end_time = format_utc_time(from_epoch_hour(summary.epoch_hours.stop))
     typer.echo(
         f"Imported the run of {format_utc_time(summary.run_time)} in {elapsed_seconds:.1f} s"
     )
     typer.echo(f"Grid: {summary.grid}")
-    typer.echo(f"Hours: {len(summary.epoch_hours)}, from {start_time} to {end_time}")
+    typer.echo(f"Hours stored: {_describe_hours(summary.stored_epoch_hours)}")
     if summary.has_newer_run:
         typer.echo("The store has a newer run of this grid, whose hours were kept.")
     if summary.unknown_fraction:

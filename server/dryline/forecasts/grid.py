@@ -66,12 +66,15 @@ class Grid:
         ]
 
     def crop(self, bounds: Bounds) -> "Grid | None":
-        """Return the smallest part of this grid that covers its overlap with `bounds`."""
-        first_row = max(self._find_row(bounds.south), 0)
-        last_row = min(self._find_row(bounds.north), self.row_count - 1)
+        """Return the cells that overlap `bounds`, plus a margin of one cell on each side.
+
+        The margin completes the 3 × 3 neighborhood of each point within `bounds`.
+        """
+        south_row, north_row = self._find_row(bounds.south), self._find_row(bounds.north)
         columns = self._select_columns(bounds)
-        if first_row > last_row or not columns:
+        if north_row < 0 or south_row >= self.row_count or not columns:
             return None
+        first_row, last_row = max(south_row - 1, 0), min(north_row + 1, self.row_count - 1)
         return replace(
             self,
             south=self.south + first_row * self.lat_step,
@@ -103,7 +106,7 @@ class Grid:
         return column % self.column_count if self.is_cyclic else column
 
     def _select_columns(self, bounds: Bounds) -> range:
-        """On a cyclic grid the range can continue past the last column."""
+        """Include the margin. On a cyclic grid the range can continue past either end."""
         width = bounds.east - bounds.west + (360 if bounds.west > bounds.east else 0)
         west_column = self._find_column(bounds.west)
         columns = [
@@ -112,9 +115,11 @@ class Grid:
             if column == west_column
             or (self.west + (column - 0.5) * self.lon_step - bounds.west) % 360 <= width
         ]
+        if not columns:
+            return range(0)
         if self.is_cyclic:
-            return range(west_column, west_column + len(columns))
-        return range(columns[0], columns[-1] + 1) if columns else range(0)
+            return range(west_column - 1, west_column + len(columns) + 1)[: self.column_count]
+        return range(max(columns[0] - 1, 0), min(columns[-1] + 2, self.column_count))
 
 
 def normalize_longitude(lon: float) -> float:

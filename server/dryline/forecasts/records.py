@@ -6,8 +6,9 @@ import numpy as np
 from numpy.typing import NDArray
 
 # One hour of one cell. `lead_hours` counts from the start of the run that the hour came from, so
-# of two records of the same hour the newer has the smaller value. The other fields are
-# fixed-point numbers: the value in the named unit times FIXED_POINT_SCALE.
+# of two records of the same hour the newer has the smaller value. `is_wet` is stored because
+# rounding can move `precip_mm` across its threshold. The other fields are fixed-point numbers: the
+# value in the named unit times FIXED_POINT_SCALE.
 STORED_HOUR_DTYPE = np.dtype(
     [
         ("lead_hours", "<u2"),
@@ -16,7 +17,8 @@ STORED_HOUR_DTYPE = np.dtype(
         ("wind_v_mps", "<i2"),
         ("gust_mps", "<u2"),
         ("precip_mm", "<u2"),
-        ("cloud_pct", "<u2"),
+        ("cloud_fraction", "u1"),
+        ("is_wet", "?"),
     ]
 )
 FIXED_POINT_SCALE = 100

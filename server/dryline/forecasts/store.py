@@ -32,6 +32,8 @@ POINT_HOUR_DTYPE = np.dtype(
 class ForecastQuery:
     lat: float
     lon: float
+    # The service applies the elevation correction. A store that has no terrain of its own reports
+    # this value as `terrain_elevation_m`, so that its temperatures are served unchanged.
     elevation_m: float | None
     period: ForecastPeriod
     now: datetime

@@ -23,7 +23,7 @@ class TestValidRun:
         assert result.stdout.startswith("Imported the run of 2026-07-01 00:00 UTC in ")
         assert result.stdout.splitlines()[1:] == [
             "Grid: 5 × 5 cells of 0.25° × 0.25°, latitude 46 to 47, longitude 10 to 11",
-            "Hours: 6, from 2026-07-01 00:00 UTC to 2026-07-01 06:00 UTC",
+            "Hours stored: 6, from 2026-07-01 00:00 UTC to 2026-07-01 06:00 UTC",
         ]
 
     def test_progress_of_both_stages_goes_to_stderr(self, run_command, write_file):
@@ -36,7 +36,7 @@ class TestValidRun:
 
         result = run_command(path, "--bounds", "-60,-90,-30,-60")
 
-        assert "latitude -60 to -30, longitude -90 to -60" in result.stdout
+        assert "latitude -90 to 0, longitude -120 to -30" in result.stdout
 
     def test_old_run_is_imported_with_a_warning(self, run_command, write_file):
         result = run_command(write_file(build_run_messages([0, 1]), run_time=get_time(-1000)))
@@ -45,9 +45,28 @@ class TestValidRun:
         assert "more than 48 hours old" in result.stderr
 
     def test_missing_steps_give_a_warning(self, run_command, write_file):
-        result = run_command(write_file(build_run_messages([0, 3, 12])))
+        result = run_command(write_file(build_run_messages([0, 6, 12, 20])))
 
-        assert "Warning: 75% of the cells' hours lack a variable" in result.stderr
+        assert "Warning: 40% of the cells' hours lack a variable" in result.stderr
+
+    @pytest.mark.parametrize(
+        ("newer_run_hour", "expected"),
+        [
+            (78, "2, from 2026-07-01 04:00 UTC to 2026-07-01 06:00 UTC"),
+            (80, "0"),
+            (5, "5, from 2026-07-01 00:00 UTC to 2026-07-01 05:00 UTC"),
+        ],
+        ids=["some expired", "all expired", "one superseded"],
+    )
+    def test_summary_counts_only_stored_hours(
+        self, run_command, write_file, import_run, time_machine, newer_run_hour, expected
+    ):
+        import_run(run_hour=newer_run_hour)
+        time_machine.move_to(get_time(newer_run_hour))
+
+        result = run_command(write_file(build_run_messages([0, 6])))
+
+        assert f"Hours stored: {expected}" in result.stdout.splitlines()
 
     def test_summary_mentions_a_newer_stored_run(self, run_command, write_file, import_run):
         import_run(run_hour=6)

@@ -49,15 +49,15 @@ def test_neighborhood_wraps_around_a_global_grid():
 @pytest.mark.parametrize(
     ("grid", "bounds", "expected"),
     [
-        pytest.param(GLOBE, (-40, -75, -30, -65), (-40, -75, -30, -65), id="negative"),
-        pytest.param(GLOBE, (40, -10, 50, 10), (40, -10, 50, 10), id="across 0"),
-        pytest.param(GLOBE, (-20, 170, -10, -170), (-20, 170, -10, -170), id="across 180"),
-        pytest.param(GLOBE, (-90, -180, 90, 180), (-90, -180, 90, 179), id="everything"),
-        pytest.param(GLOBE, (46.1, 10.1, 46.2, 10.2), (46, 10, 46, 10), id="within one cell"),
-        pytest.param(EUROPE, (0, -60, 50, 0), (30, -20, 50, 0), id="partly outside"),
+        pytest.param(GLOBE, (-40, -75, -30, -65), (-41, -76, -29, -64), id="negative"),
+        pytest.param(GLOBE, (40, -10, 50, 10), (39, -11, 51, 11), id="across 0"),
+        pytest.param(GLOBE, (-20, 170, -10, -170), (-21, 169, -9, -169), id="across 180"),
+        pytest.param(GLOBE, (-90, -180, 90, 180), (-90, 179, 90, 178), id="everything"),
+        pytest.param(GLOBE, (46.1, 10.1, 46.2, 10.2), (45, 9, 47, 11), id="within one cell"),
+        pytest.param(EUROPE, (0, -60, 50, 0), (30, -20, 51, 1), id="partly outside"),
     ],
 )
-def test_crop_keeps_the_cells_within_the_bounds(grid, bounds, expected):
+def test_crop_keeps_the_cells_within_the_bounds_and_a_margin(grid, bounds, expected):
     cropped = grid.crop(Bounds(*bounds))
 
     assert (cropped.south, cropped.west, cropped.north, cropped.east) == expected

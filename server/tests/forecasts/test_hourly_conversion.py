@@ -7,7 +7,14 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from dryline.forecasts.importing.interpolation import interpolate_hours
-from dryline.forecasts.importing.precipitation import distribute_precipitation
+from dryline.forecasts.importing.precipitation import (
+    distribute_precipitation,
+    round_conserving_total,
+)
+
+
+def compute_rounded_amounts(fields, epoch_hours):
+    return round_conserving_total(distribute_precipitation(fields, epoch_hours))
 
 
 def convert_cell(convert, values_by_interval, **options):
@@ -83,7 +90,7 @@ def test_backfill_applies_the_first_value_to_the_first_step():
     ],
 )
 def test_accumulations_become_hourly_amounts(amounts_by_interval, expected):
-    assert_hours_equal(convert_cell(distribute_precipitation, amounts_by_interval), expected)
+    assert_hours_equal(convert_cell(compute_rounded_amounts, amounts_by_interval), expected)
 
 
 @given(st.lists(st.tuples(st.sampled_from([1, 3, 6]), st.floats(0, 20)), min_size=1, max_size=40))
@@ -92,6 +99,6 @@ def test_amounts_rounded_to_hundredths_sum_to_the_run_total(steps):
     intervals = [(0, end) for end in accumulate(durations)]
     run_totals = dict(zip(intervals, accumulate(amounts_mm), strict=True))
 
-    hourly_mm = np.round(convert_cell(distribute_precipitation, run_totals), 2)
+    hourly_mm = np.round(convert_cell(compute_rounded_amounts, run_totals), 2)
 
     assert hourly_mm.sum() == pytest.approx(sum(amounts_mm), abs=0.0051)

@@ -1,6 +1,7 @@
 """Several runs and grids in one store. Each run's cloud cover identifies it."""
 
 from dataclasses import replace
+from math import nan
 
 import pytest
 from sqlalchemy import func, select
@@ -9,7 +10,7 @@ from dev.grib_writer import DEFAULT_GRID
 from dryline.errors import ForecastStaleError
 from dryline.forecasts.database import StoredCell, create_forecast_engine
 from tests.eccodes import requires_eccodes
-from tests.forecasts.builders import GLOBAL_GRID, get_time
+from tests.forecasts.builders import GLOBAL_GRID, build_values, get_time
 
 pytestmark = requires_eccodes
 
@@ -73,6 +74,27 @@ def test_older_run_does_not_change_the_latest_run_time(import_run, forecast_serv
     assert forecast_service.get_latest_run_time() == get_time(6)
 
 
+@pytest.mark.parametrize("run_hours", [(0, 1), (1, 0)])
+def test_terrain_comes_from_the_newest_run_in_any_import_order(import_run, load_values, run_hours):
+    orography_by_run_hour = {0: 1000, 1: 2000}
+    for run_hour in run_hours:
+        import_run(run_hour=run_hour, orography=[orography_by_run_hour[run_hour]])
+
+    assert load_values("temp_c", elevation_m=2000) == [22, 22]
+
+
+@pytest.mark.parametrize(("now_hour", "expected_count"), [(48, 54), (48.5, 48), (50, 50)])
+def test_run_over_48_hours_old_provides_only_hours_that_have_ended(
+    import_marked_run, load_values, now_hour, expected_count
+):
+    import_marked_run(1, run_hour=0, hour_count=54)
+    import_marked_run(2, run_hour=24, hour_count=1)
+
+    times = load_values("time", now=get_time(now_hour))
+
+    assert times == [get_time(hour) for hour in range(expected_count)]
+
+
 def test_run_just_before_local_midnight_keeps_the_whole_history(import_marked_run, load_values):
     import_marked_run(1, run_hour=0, hour_count=96)
     import_marked_run(2, run_hour=93, hour_count=1)
@@ -129,6 +151,12 @@ class TestOverlappingGrids:
         import_marked_run(2, run_hour=1, hour_count=2, grid=GLOBAL_GRID)
 
         assert load_values("cloud_pct", now=get_time(48.5)) == [2, 2]
+
+    def test_masked_cell_falls_back_to_a_coarser_grid(self, import_marked_run, load_values):
+        import_marked_run(1, hour_count=1, orography=[build_values({(2, 2): nan})])
+        import_marked_run(2, hour_count=1, grid=GLOBAL_GRID)
+
+        assert load_values("cloud_pct") == [2]
 
     def test_each_hour_is_corrected_from_the_terrain_of_its_grid(self, import_run, load_values):
         import_run([0, 1], orography=[2000])

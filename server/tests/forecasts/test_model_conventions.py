@@ -70,6 +70,15 @@ class TestIcon:
         assert load_values("temp_c", elevation_m=2000) == [15.5]
 
 
+def test_zero_padding_after_a_message_is_accepted(write_file, import_files, load_values):
+    path = write_file(build_run_messages([0, 1]))
+    path.write_bytes((path.read_bytes() + bytes(119)) * 2)
+
+    import_files(path)
+
+    assert load_values("temp_c") == [22]
+
+
 def test_cloud_is_clipped_to_0_through_100(import_run, load_values):
     import_run([0, 1, 2], cloud=[-0.8, 100.8, 0])
 
@@ -180,8 +189,8 @@ def test_bounds_can_cross_the_first_column(
     assert [load_values("cloud_pct", {"lat": 0, "lon": lon})[0] for lon in (west, east)] == expected
 
 
-def test_point_outside_the_bounds_is_not_covered(import_run, load_hours):
-    import_run(bounds=Bounds(46, 10, 46.25, 10.25))
+def test_point_outside_the_bounds_and_their_margin_is_not_covered(import_run, load_hours):
+    import_run(bounds=Bounds(46, 10, 46.1, 10.1))
 
     with pytest.raises(PointNotCoveredError):
         load_hours()

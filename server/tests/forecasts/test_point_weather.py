@@ -4,6 +4,8 @@ from math import nan
 
 import pytest
 
+from dryline.errors import PointNotCoveredError
+from dryline.forecasts.grid import Bounds
 from dryline.forecasts.schemas import Hazard
 from tests.eccodes import requires_eccodes
 from tests.forecasts.builders import build_values, get_time, to_kelvin
@@ -83,11 +85,23 @@ class TestChanceOfRain:
 
         assert load_values("chance_rain") == [0]
 
-    @pytest.mark.parametrize(("precip_mm", "expected"), [(0.19, 0), (0.2, 100)])
+    @pytest.mark.parametrize(("precip_mm", "expected"), [(0.199, 0), (0.2, 100)])
     def test_hour_is_wet_from_0_2_mm(self, import_run, load_values, precip_mm, expected):
         import_run(precipitation=[0, precip_mm])
 
         assert load_values("chance_rain") == [expected]
+
+    def test_exactly_0_2_mm_is_wet_after_a_large_total(self, import_run, load_values):
+        import_run(range(3), precipitation=[0, 100, 100.2])
+
+        assert load_values("chance_rain") == [100, 100]
+
+    def test_neighbors_outside_the_bounds_count(self, import_run, load_values):
+        total_mm = build_values({(1, 2): 1, (3, 2): 1, (2, 1): 1, (2, 3): 1})
+
+        import_run(precipitation=[0, total_mm], bounds=Bounds(46.4, 10.4, 46.6, 10.6))
+
+        assert load_values("chance_rain") == [44]
 
     def test_cells_outside_the_grid_or_without_values_do_not_count(self, import_run, load_values):
         import_run(precipitation=[0, build_values({(0, 1): 1, (1, 1): nan})])
@@ -101,7 +115,13 @@ class TestMissingValues:
 
         assert load_values("time") == [get_time(0), get_time(2)]
 
-    def test_cell_without_orography_has_no_hours(self, import_run, load_hours):
+    def test_cell_without_orography_is_not_covered(self, import_run, load_hours):
         import_run(orography=[build_values({(2, 2): nan})])
 
-        assert load_hours() == []
+        with pytest.raises(PointNotCoveredError):
+            load_hours()
+
+    def test_mostly_masked_grid_serves_its_other_cells(self, import_run, load_values):
+        import_run(cloud=[build_values({(2, 2): 30}, default=nan), 0])
+
+        assert load_values("cloud_pct") == [30]

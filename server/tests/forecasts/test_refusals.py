@@ -1,6 +1,7 @@
 """A refused import names the file and the cause, and leaves the store unchanged."""
 
 from dataclasses import replace
+from math import nan
 
 import pytest
 
@@ -8,7 +9,7 @@ from dev.grib_writer import DEFAULT_GRID, build_message, build_run_messages, get
 from dryline.forecasts.grid import Bounds
 from dryline.forecasts.importing.errors import ForecastImportError
 from tests.eccodes import requires_eccodes
-from tests.forecasts.builders import get_time
+from tests.forecasts.builders import build_values, get_time
 
 pytestmark = requires_eccodes
 
@@ -33,6 +34,10 @@ def assert_refused(import_files, forecast_store):
     ("transform", "cause"),
     [
         (lambda content: content[:-20], "truncated"),
+        (lambda content: content + b"GR", "no complete message starts at byte"),
+        (lambda content: content + bytes(200) + content, "no complete message starts at byte"),
+        (lambda content: content + content[10:], "no complete message starts at byte"),
+        (lambda content: bytes(4) + content[4:], "no complete message starts at byte 0"),
         (lambda content: b"", "empty"),
         (lambda content: b"<html>404 Not Found</html>", "not a GRIB file"),
         (lambda content: get_sample_path("GRIB1").read_bytes(), "GRIB1"),
@@ -65,6 +70,27 @@ def test_refuses_missing_variable(assert_refused, write_file, variable, descript
     path = write_file(build_run_messages([0, 1], **{variable: None}))
 
     assert_refused(path, cause=f"missing variables: {description} ")
+
+
+@pytest.mark.parametrize(
+    ("values", "expected"),
+    [
+        ({"gust": [5, None, None]}, r"wind gust \(5 of 6 hours\)"),
+        ({"temperature": [290, 290, None]}, r"2 m temperature \(4 of 6 hours\)"),
+        ({"precipitation": [0, 1, None]}, r"accumulated precipitation \(5 of 6 hours\)"),
+    ],
+)
+def test_refuses_variable_missing_from_most_hours(assert_refused, write_file, values, expected):
+    path = write_file(build_run_messages([0, 1, 6], **values))
+
+    assert_refused(path, cause=f"most hours lack a variable: {expected}$")
+
+
+def test_refuses_variables_without_a_common_cell(assert_refused, write_file):
+    gust, cloud = build_values({(0, 0): nan}), build_values({(0, 0): 0}, default=nan)
+    path = write_file(build_run_messages([0, 1], gust=[gust, 0], cloud=[cloud, 0]))
+
+    assert_refused(path, cause="no hour has every variable in the same cell")
 
 
 INVALID_MESSAGES_BY_CAUSE = {

@@ -119,6 +119,14 @@ class TestCache:
 
         assert get_forecast().status_code == 200
 
+    def test_hours_of_an_older_run_follow_the_clock(self, import_run, get_forecast):
+        import_run(range(0, 55, 6), run_hour=0)
+        import_run(run_hour=24)
+
+        row_counts = [len(get_forecast(now=get_time(hour)).json()) for hour in (47.9, 48.1, 49)]
+
+        assert row_counts == [54, 48, 49]
+
     def test_period_follows_the_clock_across_local_midnight(self, import_run, get_forecast):
         import_run(run_hour=-30)
         import_run(run_hour=0)

@@ -12,6 +12,7 @@ from numpy.typing import NDArray
 from pydantic_core import from_json
 
 from dryline.forecasts.importing.errors import ForecastImportError
+from dryline.forecasts.importing.framing import check_message_framing
 from dryline.forecasts.importing.variables import GRIB_PARAMETERS, GribParameter
 
 INTEGER_KEYS = (
@@ -65,6 +66,7 @@ def read_messages(path: Path) -> Generator[GribMessage, None, None]:
         if process.returncode != 0:
             error_log.seek(0)
             raise ForecastImportError(f"{path}: {_describe_failure(error_log.readline())}")
+    check_message_framing(path)
 
 
 def _build_rules() -> str:

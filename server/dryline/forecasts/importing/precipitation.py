@@ -14,6 +14,9 @@ from dryline.forecasts.records import FIXED_POINT_SCALE
 
 # Each field is packed with its own precision, so a total can decrease slightly between steps.
 MAX_PACKING_NOISE_MM = 2
+WET_HOUR_MIN_PRECIP_MM = 0.2
+# In float32, the difference of two totals that are exactly 0.2 mm apart can be slightly less.
+FLOAT_TOLERANCE_MM = 2e-5
 
 
 def distribute_precipitation(fields: ValuesByInterval, epoch_hours: range) -> NDArray[np.float32]:
@@ -33,7 +36,25 @@ def distribute_precipitation(fields: ValuesByInterval, epoch_hours: range) -> ND
             )
         rows = [epoch_hours.index(hour) for hour in range(start, end) if hour in epoch_hours]
         hourly_mm[rows] = step_mm / (end - start)
-    return _round_conserving_total(hourly_mm)
+    return hourly_mm
+
+
+def get_wet_mask(hourly_mm: NDArray[np.float32]) -> NDArray[np.bool_]:
+    """Return which of the unrounded amounts count towards the chance of rain."""
+    return hourly_mm >= WET_HOUR_MIN_PRECIP_MM - FLOAT_TOLERANCE_MM
+
+
+def round_conserving_total(hourly_mm: NDArray[np.float32]) -> NDArray[np.float32]:
+    """Round to the stored precision and remove negative amounts, without changing the total.
+
+    Both apply to the running total. Applied to each hour, rounding would lose light drizzle, and
+    clipping would turn packing noise into rain.
+    """
+    totals_mm = np.nancumsum(hourly_mm, axis=0, dtype=np.float64)
+    monotonic_totals_mm = np.maximum.accumulate(totals_mm.clip(min=0), axis=0)
+    fixed_point_totals = np.rint(monotonic_totals_mm * FIXED_POINT_SCALE)
+    rounded_mm = np.diff(fixed_point_totals, axis=0, prepend=0) / FIXED_POINT_SCALE
+    return np.where(np.isnan(hourly_mm), np.nan, rounded_mm).astype(np.float32)
 
 
 def _accumulate_from(origin_hour: int, fields: ValuesByInterval) -> dict[int, NDArray[np.float32]]:
@@ -54,16 +75,3 @@ def _accumulate_from(origin_hour: int, fields: ValuesByInterval) -> dict[int, ND
                 totals_mm[start] = totals_mm[hour] - amount_mm
                 queue.append(start)
     return totals_mm
-
-
-def _round_conserving_total(hourly_mm: NDArray[np.float32]) -> NDArray[np.float32]:
-    """Round to the stored precision and remove negative amounts, without changing the total.
-
-    Both apply to the running total. Applied to each hour, rounding would lose light drizzle, and
-    clipping would turn packing noise into rain.
-    """
-    totals_mm = np.nancumsum(hourly_mm, axis=0, dtype=np.float64)
-    monotonic_totals_mm = np.maximum.accumulate(totals_mm.clip(min=0), axis=0)
-    fixed_point_totals = np.rint(monotonic_totals_mm * FIXED_POINT_SCALE)
-    rounded_mm = np.diff(fixed_point_totals, axis=0, prepend=0) / FIXED_POINT_SCALE
-    return np.where(np.isnan(hourly_mm), np.nan, rounded_mm).astype(np.float32)

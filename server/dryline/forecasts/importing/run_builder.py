@@ -42,17 +42,30 @@ def build_model_run(
         raise InvalidRunError(f"missing variables: {', '.join(missing_variables)}")
 
     run_hour = to_epoch_hour(first_weather_field.run_time)
-    step_hours = [hour for hour, _ in spool.list_intervals(Variable.TEMPERATURE)]
     return ModelRun(
         centre=first_weather_field.centre,
         grid=first_weather_field.crop_grid(bounds),
         run_hour=run_hour,
-        # The hour that starts at the last step has no precipitation total.
-        epoch_hours=range(
-            max(step_hours[0], run_hour), min(step_hours[-1], run_hour + MAX_LEAD_HOURS)
-        ),
+        epoch_hours=_find_epoch_hours(spool, run_hour),
         spool=spool,
     )
+
+
+def _find_epoch_hours(spool: FieldSpool, run_hour: int) -> range:
+    """Span the steps of all variables, so that one that ends early counts as missing."""
+    step_hours = [
+        end_hour
+        for variable in Variable
+        if variable != Variable.OROGRAPHY
+        for _, end_hour in spool.list_intervals(variable)
+    ]
+    # The hour that starts at the last step has no precipitation total.
+    epoch_hours = range(
+        max(min(step_hours), run_hour), min(max(step_hours), run_hour + MAX_LEAD_HOURS)
+    )
+    if not epoch_hours:
+        raise InvalidRunError("no hour has every variable; two consecutive steps are required")
+    return epoch_hours
 
 
 def _check_model(field: Field, first: Field) -> None:

@@ -3,15 +3,17 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import compress
 
 import numpy as np
+from numpy.typing import NDArray
 from sqlalchemy import ColumnElement, delete, insert, select
 from sqlalchemy.orm import Session
 
 from dryline.forecasts.database import StoredCell, StoredGrid
 from dryline.forecasts.grid import Grid
 from dryline.forecasts.hours import HISTORY_HOUR_COUNT, from_epoch_hour, to_epoch_hour
-from dryline.forecasts.importing.errors import InvalidRunError
+from dryline.forecasts.importing.coverage import RunCoverage
 from dryline.forecasts.importing.model_run import CellBatch, ModelRun
 from dryline.forecasts.records import (
     align_records,
@@ -30,7 +32,7 @@ RETENTION_HOURS = HISTORY_HOUR_COUNT + 25 + 1
 class ImportSummary:
     grid: Grid
     run_time: datetime
-    epoch_hours: range
+    stored_epoch_hours: list[int]
     unknown_fraction: float
     has_newer_run: bool
     is_stale: bool
@@ -45,24 +47,29 @@ def write_run(
     previous_hours = grid.epoch_hours
     _extend_grid(grid, run, now)
 
-    known_count = 0
+    has_newer_run = grid.latest_run_hour > run.run_hour
+    coverage = RunCoverage(hour_count=len(run.epoch_hours), cell_count=run.grid.cell_count)
+    is_hour_stored = np.zeros(len(grid.epoch_hours), bool)
     for first_index in range(0, run.grid.cell_count, CELLS_PER_BATCH):
         cell_indexes = range(first_index, min(first_index + CELLS_PER_BATCH, run.grid.cell_count))
-        imported = run.build_batch(cell_indexes)
-        known_count += int(get_known_mask(imported.records).sum())
+        hourly_values = run.compute_hourly_values(cell_indexes)
+        coverage.add_batch(hourly_values)
+        imported = run.build_batch(hourly_values)
         stored = _load_batch(session, grid, cell_indexes, previous_hours)
-        merged = _merge_batches(imported, stored, grid.epoch_hours)
+        records, is_imported = _merge_records(imported, stored, grid.epoch_hours)
+        newer, older = (stored, imported) if has_newer_run else (imported, stored)
+        merged = CellBatch(grid.epoch_hours, _merge_terrain(newer, older), records)
         _replace_batch(session, grid, cell_indexes, merged)
+        is_hour_stored |= is_imported.any(axis=0)
         report_progress(cell_indexes.stop / run.grid.cell_count)
-    if known_count == 0:
-        raise InvalidRunError("no hour has every variable; two consecutive steps are required")
+    coverage.check_completeness()
 
     return ImportSummary(
         grid=run.grid,
         run_time=from_epoch_hour(run.run_hour),
-        epoch_hours=run.epoch_hours,
-        unknown_fraction=1 - known_count / (run.grid.cell_count * len(run.epoch_hours)),
-        has_newer_run=grid.latest_run_hour > run.run_hour,
+        stored_epoch_hours=list(compress(grid.epoch_hours, is_hour_stored)),
+        unknown_fraction=coverage.unknown_fraction,
+        has_newer_run=has_newer_run,
         is_stale=now > grid.expires_at,
     )
 
@@ -114,17 +121,22 @@ def _load_batch(
     return CellBatch(epoch_hours, terrain_elevation_m, records)
 
 
-def _merge_batches(imported: CellBatch, stored: CellBatch, epoch_hours: range) -> CellBatch:
+def _merge_records(
+    imported: CellBatch, stored: CellBatch, epoch_hours: range
+) -> tuple[NDArray[np.void], NDArray[np.bool_]]:
+    """Return the newest record of each cell and hour, and a mask of those from `imported`."""
     imported_records = align_records(imported.records, imported.epoch_hours, epoch_hours)
     stored_records = align_records(stored.records, stored.epoch_hours, epoch_hours)
-    # An unknown hour has the largest lead, so it never replaces a known one.
-    is_replaced = imported_records["lead_hours"] <= stored_records["lead_hours"]
-    is_terrain_missing = np.isnan(imported.terrain_elevation_m)
-    return CellBatch(
-        epoch_hours,
-        np.where(is_terrain_missing, stored.terrain_elevation_m, imported.terrain_elevation_m),
-        np.where(is_replaced, imported_records, stored_records),
+    # An unknown hour has the largest lead, so any known one replaces it.
+    is_imported = get_known_mask(imported_records) & (
+        imported_records["lead_hours"] <= stored_records["lead_hours"]
     )
+    return np.where(is_imported, imported_records, stored_records), is_imported
+
+
+def _merge_terrain(newer: CellBatch, older: CellBatch) -> NDArray[np.float32]:
+    is_missing = np.isnan(newer.terrain_elevation_m)
+    return np.where(is_missing, older.terrain_elevation_m, newer.terrain_elevation_m)
 
 
 def _replace_batch(
