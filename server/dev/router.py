@@ -9,7 +9,7 @@ from dev.controls import DevControls, DevState
 from dryline.alerts import jobs
 from dryline.database import begin_write
 from dryline.devices.models import Device
-from dryline.devices.schemas import DestinationBody, DeviceBody
+from dryline.devices.schemas import StoredDevice
 from dryline.schemas import ApiModel
 
 router = APIRouter(prefix="/dev", tags=["dev"])
@@ -22,13 +22,8 @@ class RecordedPush(ApiModel, from_attributes=True):
     data: dict[str, str]
 
 
-class StoredDestination(DestinationBody, from_attributes=True):
+class ListedDevice(StoredDevice):
     id: str
-
-
-class StoredDevice(DeviceBody, from_attributes=True):
-    id: str
-    destinations: list[StoredDestination]
 
 
 @router.get("/state")
@@ -72,6 +67,6 @@ async def list_pushes(request: Request) -> list[RecordedPush]:
 
 
 @router.get("/devices")
-def list_devices(request: Request) -> list[StoredDevice]:
+def list_devices(request: Request) -> list[ListedDevice]:
     with request.app.state.session_factory() as session:
-        return [StoredDevice.model_validate(device) for device in session.scalars(select(Device))]
+        return [ListedDevice.model_validate(device) for device in session.scalars(select(Device))]

@@ -43,7 +43,9 @@ cli.command("import-forecast")(import_forecast)
 
 
 @cli.command("run-alert-job")
-def run_alert_job_now() -> None:
+def run_alert_job_now(
+    delivery: Annotated[bool, typer.Option(help="Send the pending alerts after the check.")] = True,
+) -> None:
     """Run one alert check and one delivery."""
     configure_logging()
     settings = load_settings()
@@ -56,7 +58,7 @@ def run_alert_job_now() -> None:
         summary = run_alert_job(
             session_factory=session_factory,
             forecast_service=ForecastService(forecast_store, place_index),
-            push_sender=create_push_sender(settings),
+            push_sender=create_push_sender(settings) if delivery else None,
             now=datetime.now(UTC),
         )
     typer.echo(summary)

@@ -11,7 +11,7 @@ from dryline.alerts.gorush import create_push_sender
 from dryline.app import create_app
 from dryline.database import apply_migrations
 from dryline.forecasts.sqlite_store import open_forecast_store
-from dryline.scheduler import create_scheduler
+from dryline.scheduler import run_scheduler
 from dryline.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -25,13 +25,13 @@ def open_production_app(settings: Settings) -> Iterator[FastAPI]:
     push_sender = create_push_sender(settings)
 
     @asynccontextmanager
-    async def run_scheduler(app: FastAPI) -> AsyncIterator[None]:
-        scheduler = create_scheduler(
-            session_factory=app.state.session_factory, push_sender=push_sender
-        )
-        scheduler.start()
-        yield
-        scheduler.shutdown(wait=False)
+    async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
+        with run_scheduler(
+            session_factory=app.state.session_factory,
+            forecast_service=app.state.forecast_service,
+            push_sender=push_sender,
+        ):
+            yield
 
     with closing(open_forecast_store(settings.data_directory)) as forecast_store:
         if run_time := forecast_store.get_latest_run_time():
@@ -40,7 +40,7 @@ def open_production_app(settings: Settings) -> Iterator[FastAPI]:
             logger.warning("The forecast store is empty. Fill it with `dryline import-forecast`.")
         app = create_app(settings, forecast_store, push_sender)
         # FastAPI nests an included router's lifespan in the app's, which opens the database.
-        app.include_router(APIRouter(lifespan=run_scheduler))
+        app.include_router(APIRouter(lifespan=run_background_jobs))
         yield app
 
 

@@ -4,14 +4,11 @@ import os
 import subprocess
 import sys
 from contextlib import ExitStack
-from datetime import UTC, datetime
 
 import pytest
 
 from dev.device_client import DEVICE_ID, PUSH_TOKEN, DeviceClient
 from dev.server_process import run_server_process
-from dryline.alerts.models import AlertCheck
-from dryline.database import begin_write
 
 COMMAND = [sys.executable, "-m", "dryline"]
 
@@ -23,11 +20,7 @@ def _configure_environment(monkeypatch, settings):
 
 
 @pytest.fixture
-def start_server(session_factory):
-    # With a completed check on record, the scheduler starts no child process.
-    with begin_write(session_factory) as session:
-        session.add(AlertCheck(started_at=datetime.now(UTC)))
-
+def start_server():
     with ExitStack() as stack:
         yield lambda **variables: stack.enter_context(
             run_server_process([*COMMAND, "serve"], os.environ | variables)

@@ -52,7 +52,7 @@ export interface paths {
         get?: never;
         /**
          * Put Device
-         * @description Register or update a device. After a 201 the client sends all its destinations again.
+         * @description Register or update a device. The client corrects any difference in `destinations`.
          */
         put: operations["put_device"];
         post?: never;
@@ -268,6 +268,57 @@ export interface components {
              */
             catalogId: string | null;
         };
+        /** StoredDestination */
+        StoredDestination: {
+            /** Name */
+            name: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /** Catalogid */
+            catalogId?: string | null;
+            /** Elevationm */
+            elevationM?: number | null;
+            /** Bearingdeg */
+            bearingDeg?: number | null;
+            /** Shaded */
+            shaded: boolean;
+            /** Alertson */
+            alertsOn: boolean;
+            /** Id */
+            id: string;
+        };
+        /** StoredDevice */
+        StoredDevice: {
+            /** Pushtoken */
+            pushToken?: string | null;
+            /**
+             * Platform
+             * @enum {string}
+             */
+            platform: "ios" | "android";
+            /** Alertthreshold */
+            alertThreshold: number;
+            /** Quietstart */
+            quietStart: string;
+            /** Quietend */
+            quietEnd: string;
+            /**
+             * Ridingstyle
+             * @enum {string}
+             */
+            ridingStyle: "touring" | "sport";
+            /** Timezone */
+            timeZone: string;
+            /**
+             * Language
+             * @enum {string}
+             */
+            language: "en" | "de";
+            /** Destinations */
+            destinations: components["schemas"]["StoredDestination"][];
+        };
     };
     responses: never;
     parameters: never;
@@ -452,7 +503,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["DeviceBody"];
+                    "application/json": components["schemas"]["StoredDevice"];
                 };
             };
             /** @description Created */
@@ -461,7 +512,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["DeviceBody"];
+                    "application/json": components["schemas"]["StoredDevice"];
                 };
             };
             /** @description `device_id_mismatch` */

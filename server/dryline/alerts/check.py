@@ -6,7 +6,7 @@ The check is idempotent, so one that was interrupted is simply run again.
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import uuid4
 
 from sqlalchemy import Insert, bindparam, select, tuple_, update
@@ -14,15 +14,29 @@ from sqlalchemy.dialects.sqlite import insert
 
 from dryline.alerts.batches import DEVICES_PER_TRANSACTION, begin_batch_write, split_into_batches
 from dryline.alerts.models import AlertCheck, AlertRecord
-from dryline.alerts.road_scores import ROAD_KEY_COLUMNS, AlertCandidate, RoadKey, score_roads
+from dryline.alerts.road_scores import (
+    ROAD_KEY_COLUMNS,
+    SCORE_INPUTS,
+    AlertCandidate,
+    RoadKey,
+    score_roads,
+)
 from dryline.alerts.service import IS_PENDING
 from dryline.database import SessionFactory, begin_write
 from dryline.devices.models import Destination, Device
+from dryline.forecasts.hours import MAX_RUN_AGE_HOURS
 from dryline.forecasts.service import ForecastService
 
 DEVICES_PER_QUERY = 2000
 KEY_COLUMNS = (AlertRecord.device_id, AlertRecord.destination_id, AlertRecord.ride_date)
-FORECAST_COLUMN_NAMES = ("score", "window_start", "window_end", "hazards", "expires_at")
+SCORE_COLUMN_NAMES = (
+    "score",
+    "score_inputs",
+    "window_start",
+    "window_end",
+    "hazards",
+    "expires_at",
+)
 
 
 @dataclass(frozen=True)
@@ -43,7 +57,7 @@ def _build_upsert_statement() -> Insert:
 
     It selects from the destination, which may have been deleted or switched off since it was read.
     """
-    column_names = ("id", "ride_date", *FORECAST_COLUMN_NAMES)
+    column_names = ("id", "ride_date", *SCORE_COLUMN_NAMES)
     values = [bindparam(name, type_=AlertRecord.__table__.c[name].type) for name in column_names]
     source = select(Destination.device_id, Destination.id, *values).where(
         Destination.device_id == bindparam("device_id"),
@@ -55,7 +69,7 @@ def _build_upsert_statement() -> Insert:
     )
     return statement.on_conflict_do_update(
         index_elements=KEY_COLUMNS,
-        set_={name: statement.excluded[name] for name in FORECAST_COLUMN_NAMES},
+        set_={name: statement.excluded[name] for name in SCORE_COLUMN_NAMES},
         where=IS_PENDING,
     )
 
@@ -63,9 +77,16 @@ def _build_upsert_statement() -> Insert:
 UPSERT_ALERT = _build_upsert_statement()
 
 
+def has_current_run(forecast_service: ForecastService, now: datetime) -> bool:
+    run_time = forecast_service.get_latest_run_time()
+    return run_time is not None and now - run_time <= timedelta(hours=MAX_RUN_AGE_HOURS)
+
+
 def run_check(
     *, session_factory: SessionFactory, forecast_service: ForecastService, now: datetime
 ) -> CheckSummary:
+    """Without a current model run at its start, the check is not recorded, and so stays due."""
+    had_current_run = has_current_run(forecast_service, now)
     days_by_road = score_roads(
         session_factory=session_factory, forecast_service=forecast_service, now=now
     )
@@ -78,8 +99,9 @@ def run_check(
         # A transaction holds whole devices, so a concurrent delivery never splits a device's push.
         for batch in split_into_batches(device_changes, DEVICES_PER_TRANSACTION):
             _write_changes(session_factory, batch, now)
-    with begin_write(session_factory) as session:
-        session.merge(AlertCheck(started_at=now))
+    if had_current_run:
+        with begin_write(session_factory) as session:
+            session.merge(AlertCheck(started_at=now))
 
     scored_road_count = sum(1 for days in days_by_road.values() if days)
     return CheckSummary(
@@ -96,7 +118,8 @@ def _list_device_changes(
 ) -> list[DeviceChanges]:
     with session_factory() as session:
         destinations = session.execute(
-            select(Destination.device_id, Destination.id, Device.alert_threshold, *ROAD_KEY_COLUMNS)
+            select(Destination.device_id, Destination.id, Device.alert_threshold)
+            .add_columns(SCORE_INPUTS, *ROAD_KEY_COLUMNS)
             .join(Device)
             .where(Device.id.in_(device_ids), Destination.alerts_on)
         ).all()
@@ -106,14 +129,19 @@ def _list_device_changes(
         pending_keys = {tuple(row) for row in pending_rows}
 
     changes_by_device_id: dict[str, DeviceChanges] = defaultdict(DeviceChanges)
-    for device_id, destination_id, threshold, *road_key in destinations:
+    for device_id, destination_id, threshold, score_inputs, *road_key in destinations:
+        road_values = {
+            "device_id": device_id,
+            "destination_id": destination_id,
+            "score_inputs": score_inputs,
+        }
         for day in days_by_road.get(RoadKey._make(road_key), []):
             key = (device_id, destination_id, day.ride_date)
             is_pending = key in pending_keys
             # Today raises no alert, but one that is still pending takes today's new score.
             if day.score >= threshold and (is_pending or not day.is_today):
-                ids = {"id": str(uuid4()), "device_id": device_id, "destination_id": destination_id}
-                changes_by_device_id[device_id].alerts.append(ids | day._asdict())
+                alert = {"id": str(uuid4()), **road_values, **day._asdict()}
+                changes_by_device_id[device_id].alerts.append(alert)
             elif is_pending:
                 changes_by_device_id[device_id].cancelled_keys.append(key)
     return list(changes_by_device_id.values())

@@ -9,6 +9,8 @@ from collections import Counter, defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from heapq import nlargest
+from threading import Event
 from zoneinfo import ZoneInfoNotFoundError
 
 from sqlalchemy import ColumnElement, select, update
@@ -20,12 +22,29 @@ from dryline.alerts.models import AlertRecord
 from dryline.alerts.push import PushMessage, PushOutcome, PushSender
 from dryline.alerts.push_text import format_body, format_title
 from dryline.alerts.quiet_hours import is_in_quiet_hours
+from dryline.alerts.road_scores import SCORE_INPUTS
 from dryline.alerts.service import IS_PENDING, drop_expired_alerts, is_unleased
 from dryline.database import SessionFactory
-from dryline.devices.models import Device
+from dryline.devices.models import Destination, Device
 
 # Longer than the gateway requests of one batch can take before they time out.
 LEASE_DURATION = timedelta(minutes=3)
+# Each takes 48 bytes, and APNs and FCM limit a payload to 4,096.
+MAX_LISTED_ALERT_COUNT = 20
+
+# An alert that fails this stays pending, until the next check updates or cancels it.
+MATCHES_CURRENT_SETTINGS = (
+    select(Destination.id)
+    .join(Device)
+    .where(
+        Destination.device_id == AlertRecord.device_id,
+        Destination.id == AlertRecord.destination_id,
+        AlertRecord.score_inputs == SCORE_INPUTS,
+        AlertRecord.score >= Device.alert_threshold,
+    )
+    .correlate(AlertRecord)
+    .exists()
+)
 
 logger = logging.getLogger(__name__)
 
@@ -38,9 +57,16 @@ class DevicePush:
 
 
 def deliver_alerts(
-    *, session_factory: SessionFactory, push_sender: PushSender | None, now: datetime
+    *,
+    session_factory: SessionFactory,
+    push_sender: PushSender | None,
+    now: datetime,
+    stop_event: Event | None = None,
 ) -> Counter[PushOutcome]:
-    """Push every due alert and count the outcomes. Without `push_sender`, alerts stay pending."""
+    """Push every due alert and count the outcomes. Without `push_sender`, alerts stay pending.
+
+    Once `stop_event` is set, the batch in flight records its outcomes and no other starts.
+    """
     get_current_time = start_clock(now)
     outcome_counts: Counter[PushOutcome] = Counter()
     drop_expired_alerts(session_factory=session_factory, now=now)
@@ -51,6 +77,8 @@ def deliver_alerts(
         due_device_ids = select(AlertRecord.device_id).where(_is_due(now))
         device_ids = _list_reachable_device_ids(session, Device.id.in_(due_device_ids), now)
     for batch in split_into_batches(device_ids, DEVICES_PER_TRANSACTION):
+        if stop_event and stop_event.is_set():
+            break
         batch_time = get_current_time()
         pushes = _lease_pushes(session_factory, batch, batch_time)
         if pushes:
@@ -88,7 +116,9 @@ def _lease_pushes(
 ) -> list[DevicePush]:
     with begin_batch_write(session_factory) as session:
         reachable_ids = _list_reachable_device_ids(session, Device.id.in_(device_ids), now)
-        is_in_batch = AlertRecord.device_id.in_(reachable_ids) & _is_due(now)
+        is_in_batch = (
+            AlertRecord.device_id.in_(reachable_ids) & _is_due(now) & MATCHES_CURRENT_SETTINGS
+        )
         rows = session.execute(
             select(Device, AlertRecord)
             .join(Device, Device.id == AlertRecord.device_id)
@@ -114,15 +144,32 @@ def _lease_pushes(
 def _build_push(device: Device, alerts: Sequence[AlertRecord]) -> DevicePush:
     assert device.push_token is not None
     best_alert = min(alerts, key=lambda alert: (-alert.score, bool(alert.hazards), alert.ride_date))
+    other_alerts = [alert for alert in alerts if alert is not best_alert]
     message = PushMessage(
         id=best_alert.id,
         token=device.push_token,
         platform=device.platform,
         title=format_title(best_alert, language=device.language),
-        body=format_body(best_alert, language=device.language, other_alert_count=len(alerts) - 1),
-        data={"destinationId": best_alert.destination_id, "date": best_alert.ride_date.isoformat()},
+        body=format_body(best_alert, language=device.language, other_alert_count=len(other_alerts)),
+        data=_build_push_data(best_alert, other_alerts),
     )
     return DevicePush(device.id, [alert.id for alert in alerts], message)
+
+
+def _build_push_data(
+    best_alert: AlertRecord, other_alerts: Sequence[AlertRecord]
+) -> dict[str, str]:
+    """FCM accepts only strings as values, so `otherAlerts` is `ID:DATE` pairs joined by commas."""
+    data = {"destinationId": best_alert.destination_id, "date": best_alert.ride_date.isoformat()}
+    if other_alerts:
+        # The app unlocks the listed days, and the latest are those that the free plan locks.
+        latest_alerts = nlargest(
+            MAX_LISTED_ALERT_COUNT, other_alerts, key=lambda alert: alert.ride_date
+        )
+        data["otherAlerts"] = ",".join(
+            f"{alert.destination_id}:{alert.ride_date}" for alert in latest_alerts
+        )
+    return data
 
 
 def _send_pushes(push_sender: PushSender, pushes: Sequence[DevicePush]) -> dict[str, PushOutcome]:

@@ -33,6 +33,8 @@ class AlertRecord(Base):
     window_start: Mapped[time]
     window_end: Mapped[time]
     hazards: Mapped[list[str]] = mapped_column(JSON)
+    # The value of `SCORE_INPUTS` from which `score` was computed.
+    score_inputs: Mapped[str]
     # The end of `ride_date` at the destination, or the time at which a check cancelled the alert.
     expires_at: Mapped[datetime] = mapped_column(UtcDateTime)
     # Set while a delivery is sending the alert. It runs out if that process is killed.
@@ -43,7 +45,7 @@ class AlertRecord(Base):
 
 
 class AlertCheck(Base):
-    """A check that ran to completion."""
+    """A check that ran to completion with a current model run."""
 
     __tablename__ = "alert_checks"
 

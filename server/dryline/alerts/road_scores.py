@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from datetime import date, datetime, time
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from dryline.database import SessionFactory
 from dryline.devices.models import Destination, Device
@@ -42,6 +42,8 @@ ROAD_KEY_COLUMNS = (
     Destination.shaded,
     Device.riding_style,
 )
+# Stored with an alert, so that a delivery detects an edit made during or after the check.
+SCORE_INPUTS = func.json_array(*ROAD_KEY_COLUMNS)
 
 
 class AlertCandidate(NamedTuple):

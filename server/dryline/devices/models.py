@@ -13,7 +13,7 @@ class Device(Base):
     __tablename__ = "devices"
 
     id: Mapped[str] = mapped_column(primary_key=True)
-    push_token: Mapped[str | None]
+    push_token: Mapped[str | None] = mapped_column(index=True)
     platform: Mapped[Platform] = mapped_column(String)
     alert_threshold: Mapped[int]
     quiet_start: Mapped[time]

@@ -10,7 +10,7 @@ from fastapi.security import APIKeyHeader
 
 from dryline.database import SessionFactory, begin_write
 from dryline.devices import service
-from dryline.devices.schemas import DestinationBody, DeviceBody
+from dryline.devices.schemas import DestinationBody, DeviceBody, StoredDevice
 from dryline.error_responses import describe_errors
 from dryline.errors import (
     DestinationLimitError,
@@ -46,20 +46,21 @@ router = APIRouter(
 )
 
 
-@router.put("", responses={HTTPStatus.CREATED.value: {"model": DeviceBody}})
+@router.put("", responses={HTTPStatus.CREATED.value: {"model": StoredDevice}})
 def put_device(
     device_id: DeviceId,
     body: DeviceBody,
     response: Response,
     session_factory: SessionFactoryDependency,
-) -> DeviceBody:
-    """Register or update a device. After a 201 the client sends all its destinations again."""
+) -> StoredDevice:
+    """Register or update a device. The client corrects any difference in `destinations`."""
     with begin_write(session_factory) as session:
         is_new = service.upsert_device(
             session, device_id=str(device_id), body=body, now=datetime.now(UTC)
         )
+        device = service.load_device(session, device_id=str(device_id))
     response.status_code = HTTPStatus.CREATED if is_new else HTTPStatus.OK
-    return body
+    return device
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)

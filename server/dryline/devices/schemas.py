@@ -71,3 +71,11 @@ class DestinationBody(ApiModel, strict=True):
     bearing_deg: Annotated[int, Field(ge=0, le=359)] | None = None
     shaded: bool
     alerts_on: bool
+
+
+class StoredDestination(DestinationBody, from_attributes=True):
+    id: str
+
+
+class StoredDevice(DeviceBody, from_attributes=True):
+    destinations: list[StoredDestination]

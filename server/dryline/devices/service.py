@@ -7,11 +7,11 @@ on it atomic.
 from datetime import datetime
 
 from sqlalchemy import delete, func, select, update
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, selectinload
 
 from dryline.alerts.service import drop_pending_alerts
 from dryline.devices.models import Destination, Device
-from dryline.devices.schemas import DestinationBody, DeviceBody
+from dryline.devices.schemas import DestinationBody, DeviceBody, StoredDevice
 from dryline.errors import DestinationLimitError, DeviceNotFoundError
 from dryline.limits import MAX_DESTINATIONS_PER_DEVICE
 
@@ -19,8 +19,21 @@ from dryline.limits import MAX_DESTINATIONS_PER_DEVICE
 def upsert_device(session: Session, *, device_id: str, body: DeviceBody, now: datetime) -> bool:
     """Create or replace the device, and return whether it is new."""
     is_new = session.get(Device, device_id) is None
+    if body.push_token is not None:
+        # A reinstalled app has a new device ID, but can have the token of the previous install.
+        session.execute(
+            update(Device)
+            .where(Device.push_token == body.push_token, Device.id != device_id)
+            .values(push_token=None)
+        )
     session.merge(Device(id=device_id, last_seen_at=now, **body.model_dump(by_alias=False)))
     return is_new
+
+
+def load_device(session: Session, *, device_id: str) -> StoredDevice:
+    # Loaded eagerly: pydantic would turn a lazy load's database error into a ValidationError.
+    query = select(Device).filter_by(id=device_id).options(selectinload(Device.destinations))
+    return StoredDevice.model_validate(session.scalars(query).one())
 
 
 def delete_device(session: Session, *, device_id: str) -> None:

@@ -66,6 +66,10 @@ class StubForecastService:
         self.time_zone_name = "Europe/Rome"
         self.errors_by_lat = {}
         self.load_count = 0
+        self.run_time = NOW
+
+    def get_latest_run_time(self):
+        return self.run_time
 
     def load_hours(self, *, lat, lon, elevation_m, now, day_count):
         self.load_count += 1

@@ -6,6 +6,7 @@ from threading import Event, Thread
 
 import pytest
 
+from benchmarks.support import build_environment
 from tests.alerts.builders import JobRunner, build_device
 
 
@@ -42,3 +43,9 @@ def blocking_gateway():
         yield server
         server.response_event.set()
         server.shutdown()
+
+
+@pytest.fixture
+def job_environment(settings, blocking_gateway):
+    gateway_variables = {"DRYLINE_PUSH_GATEWAY_URL": blocking_gateway.url}
+    return build_environment(settings.data_directory) | gateway_variables

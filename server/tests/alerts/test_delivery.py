@@ -1,5 +1,8 @@
+import json
+from dataclasses import asdict
 from datetime import datetime, timedelta
 from unittest.mock import Mock
+from uuid import uuid4
 
 import pytest
 
@@ -8,7 +11,15 @@ from dryline.alerts.batches import DEVICES_PER_TRANSACTION
 from dryline.alerts.models import AlertRecord
 from dryline.alerts.push import PushOutcome
 from dryline.devices.models import Device
-from tests.alerts.builders import FRIDAY, NOW, SATURDAY, SUNDAY, build_device, build_devices
+from tests.alerts.builders import (
+    FRIDAY,
+    NOW,
+    SATURDAY,
+    SUNDAY,
+    build_destination,
+    build_device,
+    build_devices,
+)
 
 
 def test_push_names_the_token_destination_and_date(runner, push_sender):
@@ -17,6 +28,25 @@ def test_push_names_the_token_destination_and_date(runner, push_sender):
     [message] = push_sender.messages
     assert message.token == PUSH_TOKEN
     assert message.data == {"destinationId": DESTINATION_ID, "date": "2026-07-04"}
+
+
+def test_push_lists_its_other_alerts_latest_first(runner, push_sender):
+    runner.forecast.scores = {FRIDAY: 88, SATURDAY: 95, SUNDAY: 90}
+
+    runner.run_job()
+
+    [message] = push_sender.messages
+    assert message.data["otherAlerts"] == f"{DESTINATION_ID}:2026-07-05,{DESTINATION_ID}:2026-07-03"
+
+
+def test_push_for_many_alerts_fits_the_payload_limit(runner, push_sender):
+    destinations = [build_destination(id=str(uuid4()), name="🏍" * 60) for _ in range(100)]
+    runner.save_devices(build_device(destinations=destinations))
+
+    runner.run_job()
+
+    [message] = push_sender.messages
+    assert len(json.dumps(asdict(message))) < 4096
 
 
 def test_later_jobs_send_no_second_push_for_a_date(runner, push_sender):

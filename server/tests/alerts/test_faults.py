@@ -13,7 +13,6 @@ import pytest
 from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
 
-from benchmarks.support import build_environment
 from dryline.alerts.batches import DEVICES_PER_TRANSACTION
 from dryline.alerts.delivery import LEASE_DURATION
 from dryline.alerts.models import AlertCheck, AlertRecord
@@ -31,12 +30,6 @@ DEVICE_COUNT = 3 * DEVICES_PER_TRANSACTION
 def multi_batch_runner(runner):
     runner.save_devices(*build_devices(DEVICE_COUNT - 1))
     return runner
-
-
-@pytest.fixture
-def job_environment(settings, blocking_gateway):
-    gateway_variables = {"DRYLINE_PUSH_GATEWAY_URL": blocking_gateway.url}
-    return build_environment(settings.data_directory) | gateway_variables
 
 
 @pytest.fixture

@@ -1,5 +1,5 @@
 from datetime import datetime, timedelta
-from queue import Queue
+from threading import Event
 from unittest.mock import patch
 
 import pytest
@@ -11,24 +11,20 @@ from tests.alerts.builders import NOW
 
 
 @pytest.fixture
-def scheduler(session_factory, push_sender):
-    return create_scheduler(session_factory=session_factory, push_sender=push_sender)
+def scheduler(runner, session_factory, push_sender):
+    return create_scheduler(
+        session_factory=session_factory,
+        forecast_service=runner.forecast,
+        push_sender=push_sender,
+        stop_event=Event(),
+    )
 
 
 @pytest.fixture
-def commands():
-    """A queue of the commands that the scheduler runs as child processes."""
-    commands = Queue()
-    with patch("subprocess.run", lambda command, **options: commands.put(command)):
-        yield commands
-
-
-def test_missed_check_runs_at_start_up(scheduler, commands):
-    scheduler.start()
-    try:
-        assert commands.get(timeout=30)[1:] == ["-m", "dryline", "run-alert-job"]
-    finally:
-        scheduler.shutdown()
+def start_process():
+    with patch("subprocess.Popen") as start_process:
+        start_process.return_value.__enter__.return_value.returncode = 0
+        yield start_process
 
 
 @pytest.mark.parametrize(
@@ -42,14 +38,37 @@ def test_missed_check_runs_at_start_up(scheduler, commands):
     ],
 )
 def test_check_is_due_at_6_and_18_utc(
-    runner, scheduler, commands, time_machine, check_text, now_text, expected_count
+    runner, scheduler, start_process, time_machine, check_text, now_text, expected_count
 ):
-    runner.run_check(datetime.fromisoformat(check_text))
+    check_time = datetime.fromisoformat(check_text)
+    runner.forecast.run_time = check_time
+    runner.run_check(check_time)
     time_machine.move_to(datetime.fromisoformat(now_text))
 
     scheduler.get_job("check").func()
 
-    assert commands.qsize() == expected_count
+    assert start_process.call_count == expected_count
+
+
+@pytest.mark.parametrize("run_time", [None, NOW - timedelta(hours=49)], ids=["empty", "stale"])
+class TestCheckWithoutACurrentRun:
+    @pytest.fixture(autouse=True)
+    def run_check(self, runner, time_machine, run_time):
+        time_machine.move_to(NOW)
+        runner.forecast.run_time = run_time
+        runner.run_check()
+
+    def test_is_not_repeated_before_an_import(self, scheduler, start_process):
+        scheduler.get_job("check").func()
+
+        start_process.assert_not_called()
+
+    def test_is_repeated_after_an_import(self, runner, scheduler, start_process):
+        runner.forecast.run_time = NOW
+
+        scheduler.get_job("check").func()
+
+        start_process.assert_called_once()
 
 
 def test_delivery_runs_every_minute(scheduler):

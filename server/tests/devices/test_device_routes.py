@@ -6,6 +6,7 @@ import pytest
 from dev.device_client import (
     DESTINATION_ID,
     DEVICE_ID,
+    PUSH_TOKEN,
     DeviceClient,
     build_destination_body,
     build_device_body,
@@ -16,7 +17,7 @@ from dryline.devices.models import Destination, Device
 def test_new_device_is_created(client):
     response = DeviceClient(client).register()
 
-    assert (response.status_code, response.json()) == (201, build_device_body())
+    assert (response.status_code, response.json()) == (201, build_device_body(destinations=[]))
 
 
 def test_known_device_is_updated(device, load_rows):
@@ -33,6 +34,32 @@ def test_updating_a_device_keeps_its_destinations(device, load_rows):
     device.register(ridingStyle="sport")
 
     assert len(load_rows(Destination)) == 1
+
+
+def test_response_lists_only_the_destinations_of_the_device(client, device):
+    other_device = DeviceClient(client)
+    other_device.register()
+    other_device.put_destination(name="Gavia Pass")
+    device.put_destination()
+
+    response = device.register()
+
+    assert response.json()["destinations"] == [build_destination_body(id=DESTINATION_ID)]
+
+
+@pytest.mark.parametrize(
+    ("new_token", "expected_previous_token"),
+    [(PUSH_TOKEN, None), ("other-token", PUSH_TOKEN), (None, PUSH_TOKEN)],
+)
+def test_push_token_belongs_to_the_device_that_registered_it_last(
+    client, device, load_rows, new_token, expected_previous_token
+):
+    new_device = DeviceClient(client)
+
+    new_device.register(pushToken=new_token)
+
+    tokens = {row.id: row.push_token for row in load_rows(Device)}
+    assert tokens == {device.id: expected_previous_token, new_device.id: new_token}
 
 
 def test_concurrent_registrations_create_the_device_once(client):

@@ -1,4 +1,4 @@
-"""Create the alert_records and alert_checks tables."""
+"""Create the alert_records and alert_checks tables, and index the push tokens."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -18,6 +18,7 @@ def upgrade() -> None:
         sa.Column("window_start", sa.Time(), nullable=False),
         sa.Column("window_end", sa.Time(), nullable=False),
         sa.Column("hazards", sa.JSON(), nullable=False),
+        sa.Column("score_inputs", sa.String(), nullable=False),
         sa.Column("expires_at", sa.DateTime(), nullable=False),
         sa.Column("leased_until", sa.DateTime()),
         sa.Column("sent_at", sa.DateTime()),
@@ -32,8 +33,10 @@ def upgrade() -> None:
         None, "alert_records", ["device_id", "expires_at"], sqlite_where=sa.text("sent_at IS NULL")
     )
     op.create_table("alert_checks", sa.Column("started_at", sa.DateTime(), primary_key=True))
+    op.create_index("ix_devices_push_token", "devices", ["push_token"])
 
 
 def downgrade() -> None:
+    op.drop_index("ix_devices_push_token")
     op.drop_table("alert_checks")
     op.drop_table("alert_records")
