@@ -62,14 +62,20 @@ export function buildCachedForecast(destination, {ageMs = 0, ...options} = {}) {
   };
 }
 
-export function buildApi() {
+/** The mocked server starts with `destinations`, and applies the writes that it receives. */
+export function buildApi({destinations = []} = {}) {
+  const destinationsById = new Map(destinations.map(destination => [destination.id, destination]));
   return {
     fetchForecast: jest.fn(async () => buildForecast()),
     fetchPlaces: jest.fn().mockResolvedValue([]),
-    putDevice: jest.fn().mockResolvedValue({isNew: false}),
-    deleteDevice: jest.fn().mockResolvedValue(),
-    putDestination: jest.fn().mockResolvedValue(),
-    deleteDestination: jest.fn().mockResolvedValue(),
+    putDevice: jest.fn(async () => ({destinations: [...destinationsById.values()]})),
+    deleteDevice: jest.fn(async () => destinationsById.clear()),
+    putDestination: jest.fn(async (id, body) => {
+      destinationsById.set(id, {id, ...body});
+    }),
+    deleteDestination: jest.fn(async id => {
+      destinationsById.delete(id);
+    }),
   };
 }
 
@@ -173,9 +179,12 @@ export async function startStore({api = buildApi(), services = buildServices()} 
   };
 }
 
-/** Seeds the storage and starts a store. The billing service confirms a stored `entitlement`. */
+/** Seeds the storage and starts a store. The server and the billing service agree with it. */
 export async function launchStore({api, services, ...storedState} = {}) {
   await seedStorage(storedState);
-  const {entitlement} = storedState;
-  return startStore({api, services: services ?? buildServices({entitlement})});
+  const {destinations, entitlement} = storedState;
+  return startStore({
+    api: api ?? buildApi({destinations}),
+    services: services ?? buildServices({entitlement}),
+  });
 }

@@ -1,6 +1,6 @@
 import axios, {HttpStatusCode} from 'axios';
 import {ApiError} from './ApiError';
-import {isDeviceBody, isErrorBody, isHourlyWeather, isPlace} from './responseShapes';
+import {isErrorBody, isHourlyWeather, isPlace, isStoredDevice} from './responseShapes';
 import {isArrayOf} from './validators';
 
 /** @typedef {import('../generated/api').components['schemas']} Schemas */
@@ -59,12 +59,12 @@ export function createApiClient({apiUrl, getDeviceId}) {
 
     /**
      * @param {Schemas['DeviceBody']} body
-     * @returns {Promise<{isNew: boolean}>}
+     * @returns {Promise<Schemas['StoredDevice']>}
      */
     async putDevice(body) {
       const request = {method: 'put', url: getDevicePath(), data: body};
-      const {status} = await sendRequest(request, hasBody(isDeviceBody));
-      return {isNew: status === HttpStatusCode.Created};
+      const {data} = await sendRequest(request, hasBody(isStoredDevice));
+      return data;
     },
 
     async deleteDevice() {

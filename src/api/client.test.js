@@ -57,13 +57,10 @@ test('omits an unknown elevation from the forecast query', async () => {
   expect(getLastRequest().url).toBe('/forecast?lat=46.5&lon=10.4');
 });
 
-test.each([
-  [201, true],
-  [200, false],
-])('reads status %i of a device write as isNew %s', async (status, isNew) => {
-  respondWith(status, {platform: 'ios', timeZone: 'Europe/Rome'});
+test.each([200, 201])('returns the stored device for status %i', async status => {
+  respondWith(status, {destinations: []});
 
-  expect(await client.putDevice({})).toEqual({isNew});
+  expect(await client.putDevice({})).toEqual({destinations: []});
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import {validate as isUuid} from 'uuid';
 import {
   hasShape,
   isArrayOf,
@@ -33,6 +34,6 @@ export const isPlace = hasShape({
   catalogId: isNullOr(isString),
 });
 
-export const isDeviceBody = hasShape({platform: isString, timeZone: isString});
+export const isStoredDevice = hasShape({destinations: isArrayOf(hasShape({id: isUuid}))});
 
 export const isErrorBody = hasShape({code: isString, message: isString, field: isNullOr(isString)});

@@ -1,6 +1,5 @@
 import {rememberEnhancer} from 'redux-remember';
 import {selectDestinationIds} from '../destinations/destinationsSlice';
-import {destinationWritesQueued} from '../sync/writeQueueSlice';
 import {showToast} from '../toasts/toastsSlice';
 import {waitForState} from '../waitForState';
 import {loadForecasts, removeOrphanedForecasts} from './forecastStorage';
@@ -70,9 +69,6 @@ export function createPersistence(storage, getStore) {
       loadForecasts(storage, destinationIds),
       removeOrphanedForecasts(storage, destinationIds),
     ]);
-    if (corruptKeys.has('writeQueue')) {
-      dispatch(destinationWritesQueued(destinationIds));
-    }
     if (corruptKeys.size > 0 || unreadableKeys.size > 0) {
       dispatch(showToast({code: 'storageReadFailed'}));
     }

@@ -121,7 +121,7 @@ describe.each(CORRUPT_TEXTS)('the corrupt value %s', text => {
   });
 });
 
-test('sends every destination again after losing the write queue', async () => {
+test('sends the destinations that the server lacks after losing the write queue', async () => {
   await runFirstLaunch();
   await getStorage().setItem('writeQueue', '{');
 

@@ -1,6 +1,7 @@
 // The sample is what version 1 of the app stored. Never edit it: add a migration instead.
 import sample from '../../../jest/fixtures/storageVersion1.json';
 import {
+  buildApi,
   buildServiceError,
   buildServices,
   getStorage,
@@ -24,7 +25,7 @@ describe('opening the storage of format version 1', () => {
     const services = buildServices();
     services.billing.getEntitlement.mockRejectedValue(buildServiceError('failed'));
     jest.setSystemTime(NOW_MS + MINUTE_MS);
-    app = await startStore({services});
+    app = await startStore({services, api: buildApi({destinations: [stelvio, bormio]})});
   });
 
   test('finds no corrupt key', () => {

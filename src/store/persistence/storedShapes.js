@@ -49,7 +49,6 @@ const VALIDATORS_BY_SLICE = {
   writeQueue: hasShape({
     writes: isArrayOf(hasShape({recordId: isString, revision: isNumber})),
     lastRevision: isNumber,
-    isDeviceWriteUnconfirmed: isBoolean,
   }),
   entitlement: hasShape({
     premium: isBoolean,

@@ -67,7 +67,7 @@ test("keeps the phone's data if the server does not confirm", async () => {
 
 test("restores the server's copy if only the confirmation was lost", async () => {
   app.api.deleteDevice.mockRejectedValue(buildNetworkError());
-  app.api.putDevice.mockResolvedValueOnce({isNew: true});
+  app.api.putDevice.mockResolvedValueOnce({destinations: []});
 
   await app.dispatch(deleteAllData());
 
@@ -81,7 +81,7 @@ test('waits for a write in flight', async () => {
   const deletion = app.dispatchWithoutWaiting(deleteAllData());
   await flushTasks();
   expect(app.api.deleteDevice).not.toHaveBeenCalled();
-  request.resolve({isNew: false});
+  request.resolve({destinations: [destination]});
 
   expect(await deletion).toBe('deleted');
 });

@@ -107,6 +107,18 @@ const STEP_RUNNERS = {
     await phone.waitForRequests();
     await phone.client.deleteDevice();
   },
+  createBackup(phone) {
+    phone.backup = buildExpectedDevice(phone.store.getState());
+  },
+  async restoreBackup(phone) {
+    await STEP_RUNNERS.expireDeviceOnServer(phone);
+    if (phone.backup) {
+      await phone.client.putDevice(phone.backup);
+      for (const destination of phone.backup.destinations) {
+        await phone.client.putDestination(destination.id, destination);
+      }
+    }
+  },
 };
 
 const stepArbitrary = fc.record({
@@ -146,7 +158,7 @@ async function expectConvergence(steps, faults) {
   expect({...device, destinations: sortById(device.destinations)}).toEqual(expected);
 }
 
-test('the server equals the phone after any edits, failures and restarts', async () => {
+test('the server equals the phone after any edits, failures, restarts and restores', async () => {
   const steps = fc.array(stepArbitrary, {maxLength: 20, size: 'max'});
   const faults = fc.array(faultArbitrary, {maxLength: 30, size: 'max'});
 

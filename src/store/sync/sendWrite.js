@@ -1,26 +1,27 @@
-import {selectDestination, selectDestinationIds} from '../destinations/destinationsSlice';
+import {shallowEqual} from 'react-redux';
+import {selectDestination, selectDestinations} from '../destinations/destinationsSlice';
 import {showToast} from '../toasts/toastsSlice';
 import {buildDestinationBody, buildDeviceBody} from './requestBodies';
-import {
-  destinationWritesQueued,
-  DEVICE_RECORD_ID,
-  deviceWriteConfirmed,
-  deviceWriteStarted,
-  selectIsDeviceWriteUnconfirmed,
-  writeSettled,
-} from './writeQueueSlice';
+import {destinationWritesQueued, DEVICE_RECORD_ID, writeSettled} from './writeQueueSlice';
+
+const buildBodiesById = destinations =>
+  new Map(destinations.map(destination => [destination.id, buildDestinationBody(destination)]));
+
+/** Lists the IDs that only one side has, or whose bodies differ. */
+function listDifferingIds(localDestinations, serverDestinations) {
+  const localBodies = buildBodiesById(localDestinations);
+  const serverBodies = buildBodiesById(serverDestinations);
+  const ids = new Set([...localBodies.keys(), ...serverBodies.keys()]);
+  return [...ids].filter(id => !shallowEqual(localBodies.get(id), serverBodies.get(id)));
+}
 
 function sendDevice() {
   return async (dispatch, getState, {api, services}) => {
-    // The server answers 201 only once, and that may have been an earlier write's lost response.
-    const mayBeNew = selectIsDeviceWriteUnconfirmed(getState());
-    dispatch(deviceWriteStarted());
     const body = buildDeviceBody(getState(), services.configuration.platform);
-    const {isNew} = await api.putDevice(body);
-    if (isNew || mayBeNew) {
-      dispatch(destinationWritesQueued(selectDestinationIds(getState())));
-    }
-    dispatch(deviceWriteConfirmed());
+    const {destinations} = await api.putDevice(body);
+    // The server can differ with nothing queued: after a restore, an expiry or a delayed request.
+    const ids = listDifferingIds(selectDestinations(getState()), destinations);
+    dispatch(destinationWritesQueued(ids));
   };
 }
 

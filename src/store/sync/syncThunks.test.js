@@ -1,4 +1,5 @@
 import {
+  buildDestination,
   buildDestinations,
   buildNetworkError,
   buildServerError,
@@ -58,21 +59,24 @@ describe('after onboarding', () => {
     expect(listSentNames(app)).toEqual([]);
   });
 
-  test('a 201 sends every destination again', async () => {
-    app.api.putDevice.mockResolvedValueOnce({isNew: true});
+  test.each([
+    ['lacks', [destinations[0]]],
+    ['has with other values', [destinations[0], {...destinations[1], alertsOn: true}]],
+  ])('only a destination that the server %s is sent again', async (_description, stored) => {
+    app.api.putDevice.mockResolvedValueOnce({destinations: stored});
 
     await app.returnToForeground();
 
-    expect(listSentNames(app)).toEqual(['Road 1', 'Road 2']);
+    expect(listSentNames(app)).toEqual(['Road 2']);
   });
 
-  test('a lost response that may have been a 201 sends every destination again', async () => {
-    app.api.putDevice.mockRejectedValueOnce(buildNetworkError());
-    await app.dispatch(updateProfile({alertThreshold: 90}));
+  test('a destination that only the server has is deleted there', async () => {
+    const unsaved = buildDestination();
+    app.api.putDevice.mockResolvedValueOnce({destinations: [...destinations, unsaved]});
 
-    await app.restart();
+    await app.returnToForeground();
 
-    expect(listSentNames(app)).toEqual(['Road 1', 'Road 2']);
+    expect(app.api.deleteDestination.mock.calls).toEqual([[unsaved.id]]);
   });
 
   test('a 404 registers the device again', async () => {

@@ -25,17 +25,11 @@ const enqueueDeviceWrite = queue => enqueueWrite(queue, DEVICE_RECORD_ID);
 
 export const writeQueueSlice = createSlice({
   name: 'writeQueue',
-  initialState: {writes: [], lastRevision: 0, isDeviceWriteUnconfirmed: false},
+  initialState: {writes: [], lastRevision: 0},
   reducers: {
     deviceWriteQueued: enqueueDeviceWrite,
     destinationWritesQueued(queue, {payload: ids}) {
       ids.forEach(id => enqueueWrite(queue, id));
-    },
-    deviceWriteStarted(queue) {
-      queue.isDeviceWriteUnconfirmed = true;
-    },
-    deviceWriteConfirmed(queue) {
-      queue.isDeviceWriteUnconfirmed = false;
     },
     /** An edit made while the write was in flight has a newer revision, and stays queued. */
     writeSettled(queue, {payload: {revision}}) {
@@ -56,15 +50,8 @@ export const writeQueueSlice = createSlice({
       ),
 });
 
-export const {
-  deviceWriteQueued,
-  destinationWritesQueued,
-  deviceWriteStarted,
-  deviceWriteConfirmed,
-  writeSettled,
-  writePostponed,
-} = writeQueueSlice.actions;
+export const {deviceWriteQueued, destinationWritesQueued, writeSettled, writePostponed} =
+  writeQueueSlice.actions;
 
 export const selectNextWrite = state => state.writeQueue.writes[0];
 export const selectLastRevision = state => state.writeQueue.lastRevision;
-export const selectIsDeviceWriteUnconfirmed = state => state.writeQueue.isDeviceWriteUnconfirmed;
