@@ -1,7 +1,7 @@
 /** Failure of the push, billing or location service. */
 export class ServiceError extends Error {
   /**
-   * @param {'unavailable' | 'denied' | 'timeout' | 'cancelled' | 'failed'} code
+   * @param {'unavailable' | 'denied' | 'timeout' | 'cancelled' | 'pending' | 'failed'} code
    * @param {string} message
    */
   constructor(code, message) {

@@ -11,13 +11,18 @@ import {waitForState} from '../waitForState';
 import {clockTicked, connectivityChanged, selectIsOnline} from './environmentSlice';
 import {startMinuteTimer} from './startMinuteTimer';
 
-/** Runs at launch and on each return to the foreground. */
-const handleAppOpen = () => dispatch => {
-  dispatch(clockTicked(Date.now()));
+/** Everything that needs the network, and so can have failed while the phone was offline. */
+const syncRemoteState = () => dispatch => {
   dispatch(refreshEntitlement());
   dispatch(refreshPushToken());
   dispatch(refreshForecasts());
   dispatch(retryWriteQueue());
+};
+
+/** Runs at launch and on each return to the foreground. */
+const handleAppOpen = () => dispatch => {
+  dispatch(clockTicked(Date.now()));
+  dispatch(syncRemoteState());
   // The time zone and language can have changed, and the server deletes devices that it never sees.
   dispatch(deviceWriteQueued());
 };
@@ -35,8 +40,7 @@ const handleConnectivityChange = isOnline => (dispatch, getState) => {
   const hasReconnected = isOnline && !selectIsOnline(getState());
   dispatch(connectivityChanged(isOnline));
   if (hasReconnected && selectIsHydrated(getState())) {
-    dispatch(refreshForecasts());
-    dispatch(retryWriteQueue());
+    dispatch(syncRemoteState());
   }
 };
 

@@ -5,10 +5,11 @@ import {
   launchStore,
   MINUTE_MS,
   NOW_MS,
+  PREMIUM_ENTITLEMENT,
   setOnline,
   setUpStoreTests,
 } from '../../../jest/storeBuilders';
-import {selectIsOnline, selectNowMs} from '../index';
+import {selectIsOnline, selectIsPremium, selectNowMs} from '../index';
 
 setUpStoreTests();
 
@@ -19,6 +20,15 @@ test('advances the clock at the start of each minute', async () => {
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(app.select(selectNowMs)).toBe(NOW_MS + MINUTE_MS);
+});
+
+test('reads the entitlement again on reconnection', async () => {
+  const app = await launchStore();
+  app.services.billing.getEntitlement.mockResolvedValue(PREMIUM_ENTITLEMENT);
+
+  await app.reconnect();
+
+  expect(app.select(selectIsPremium)).toBe(true);
 });
 
 test('leaves no timer running once stopped', async () => {

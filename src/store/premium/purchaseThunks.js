@@ -14,7 +14,10 @@ export function loadProducts() {
   };
 }
 
-/** The thunk resolves to 'purchased', 'cancelled' (also for a double tap), 'failed' or 'unavailable'. */
+/**
+ * The thunk resolves to 'purchased', 'pending' (the store awaits an approval or a payment),
+ * 'cancelled' (also for a double tap), 'failed' or 'unavailable'.
+ */
 export function purchasePremium(productId) {
   return async (dispatch, _getState, {services, tasks}) => {
     if (tasks.isPurchasing) {
@@ -29,7 +32,7 @@ export function purchasePremium(productId) {
       dispatch(applyEntitlement(entitlement));
       return 'purchased';
     } catch (error) {
-      return error.code === 'cancelled' ? 'cancelled' : getFailureStatus(error);
+      return ['cancelled', 'pending'].includes(error.code) ? error.code : getFailureStatus(error);
     } finally {
       tasks.isPurchasing = false;
     }

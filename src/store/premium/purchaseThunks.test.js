@@ -41,7 +41,7 @@ test('grants premium after a purchase', async () => {
   expect(app.select(selectIsPremium)).toBe(true);
 });
 
-test.each(['cancelled', 'unavailable', 'failed'])('grants nothing for the error %s', async code => {
+test.each(['cancelled', 'pending', 'unavailable', 'failed'])('grants nothing if %s', async code => {
   billing.purchase.mockRejectedValue(buildServiceError(code));
 
   expect(await app.dispatch(purchasePremium('yearly'))).toBe(code);

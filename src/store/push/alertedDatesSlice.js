@@ -5,14 +5,14 @@ import {destinationDeleted} from '../destinations/destinationsSlice';
 const MAX_DATE_COUNT = 3;
 const NO_DATES = [];
 
-/** The ride dates of the latest pushes, by destination ID. */
+/** The latest alerted ride dates, by destination ID. */
 export const alertedDatesSlice = createSlice({
   name: 'alertedDates',
   initialState: {},
   reducers: {
     alertReceived(datesById, {payload: {destinationId, date}}) {
       const dates = new Set(datesById[destinationId]).add(date);
-      datesById[destinationId] = [...dates].slice(-MAX_DATE_COUNT);
+      datesById[destinationId] = [...dates].sort().slice(-MAX_DATE_COUNT);
     },
   },
   extraReducers: builder =>

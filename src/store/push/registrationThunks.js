@@ -37,13 +37,18 @@ export function refreshPushToken() {
   };
 }
 
-/** The thunk resolves to 'granted', 'denied' or 'unavailable'. */
+/** The thunk resolves to 'granted', 'denied', 'unavailable' or 'failed', which changes nothing. */
 export function requestPushPermission() {
   return async (dispatch, getState, {services}) => {
     if (selectPushPermission(getState()) === 'granted') {
       return 'granted';
     }
-    const permission = await services.push.requestPermission().catch(() => 'unavailable');
+    const permission = await services.push
+      .requestPermission()
+      .catch(error => (error.code === 'unavailable' ? 'unavailable' : null));
+    if (permission === null) {
+      return 'failed';
+    }
     dispatch(pushPermissionChanged(permission));
     if (permission === 'granted') {
       // Not awaited: issuing a token needs the network, and the toggle must also work offline.

@@ -35,6 +35,27 @@ test('sends the token once permission is granted', async () => {
   expect(getSentToken(app)).toBe('push-token');
 });
 
+test('sends the token on reconnection if permission was granted offline', async () => {
+  const app = await launchStore();
+  app.services.push.getToken.mockRejectedValueOnce(buildServiceError('failed'));
+  await app.dispatch(requestPushPermission());
+
+  await app.reconnect();
+
+  expect(getSentToken(app)).toBe('push-token');
+});
+
+test.each([
+  ['unavailable', 'unavailable'],
+  ['failed', 'undetermined'],
+])('a request that rejects with %s leaves the permission %s', async (code, expected) => {
+  const app = await launchStore();
+  app.services.push.requestPermission.mockRejectedValue(buildServiceError(code));
+
+  expect(await app.dispatch(requestPushPermission())).toBe(code);
+  expect(app.select(selectPushPermission)).toBe(expected);
+});
+
 test.each([
   ['a rotated token', async () => 'new-token', 'new-token'],
   ['no token after permission was revoked', async () => null, null],
