@@ -15,7 +15,7 @@ import {
   waitForServerDevice,
 } from '../jest/userActions';
 
-const {devServer, startApp, launchApp, stopApp, setAirplaneMode} = setUpAppTests();
+const {devServer, startApp, launchApp, stopApp, startInAirplaneMode} = setUpAppTests();
 
 function readDetailScore() {
   return Number(screen.getByRole('img').props['aria-label'].match(/\d+/)[0]);
@@ -131,14 +131,12 @@ test('9. a score of 90 two days ahead sends one push, and a second run sends non
 test('10. in airplane mode Home shows the cached scores and "Last updated"', async () => {
   await launchApp({scenario: 'overcast', roads: ['stelvio-pass']});
   await findScoredRow('Stelvio Pass');
-  await setAirplaneMode(true);
   await stopApp();
 
-  await startApp();
-  await setAirplaneMode(true);
+  await startInAirplaneMode();
 
   expect(await findScoredRow('Stelvio Pass')).toHaveAccessibleName(/Today, Score 82 /);
-  expect(screen.getByText(/^Last updated .*\d\d:\d\d$/)).toBeVisible();
+  expect(screen.getByText(/^Offline · Last updated .*\d\d:\d\d$/)).toBeVisible();
 });
 
 describe('11. the webcam button', () => {

@@ -9,15 +9,18 @@ import {
 } from '../jest/userActions';
 import {lightTheme} from '../src/theme/palettes';
 
-const {devServer, startApp, launchApp, stopApp, setClock, setAirplaneMode} = setUpAppTests();
+const {devServer, startApp, startInAirplaneMode, launchApp, stopApp, setClock, setAirplaneMode} =
+  setUpAppTests();
 
-/** Caches a forecast at `fetchTime` and restarts at `restartTime`, with a failing server. */
-async function restartWithCache({fetchTime, restartTime}) {
+async function cacheForecast(fetchTime) {
   await setClock(fetchTime);
   await launchApp({scenario: 'overcast', roads: ['stelvio-pass']});
   await findScoredRow('Stelvio Pass');
   await stopApp();
-  await setClock(restartTime);
+}
+
+async function startWithFailingServer(startTime) {
+  await setClock(startTime);
   await devServer.setState({isFailing: true});
   await startApp();
 }
@@ -25,7 +28,8 @@ async function restartWithCache({fetchTime, restartTime}) {
 // These times have no offset, so they are in the phone's time zone.
 describe('a cache from 08:00 and a 500 at 15:00', () => {
   beforeEach(async () => {
-    await restartWithCache({fetchTime: '2026-07-04T08:00', restartTime: '2026-07-04T15:00'});
+    await cacheForecast('2026-07-04T08:00');
+    await startWithFailingServer('2026-07-04T15:00');
     await screen.findByText("Couldn't refresh the forecast.");
   });
 
@@ -34,22 +38,21 @@ describe('a cache from 08:00 and a 500 at 15:00', () => {
   });
 
   test('give "Last updated 08:00"', () => {
-    expect(screen.getByText('Last updated 08:00')).toBeVisible();
+    expect(screen.getByText(/^Last updated 08:00 /)).toBeVisible();
   });
 });
 
 test('a cache under 6 hours old keeps its colours', async () => {
-  await restartWithCache({fetchTime: '2026-07-04T08:00', restartTime: '2026-07-04T13:55'});
+  await cacheForecast('2026-07-04T08:00');
+  await startWithFailingServer('2026-07-04T13:55');
 
   expect(screen.getByText('Good today')).toHaveStyle({color: lightTheme.bands.good.text});
 });
 
 test('a cache from Friday, opened offline on Saturday, starts on Saturday', async () => {
-  await restartWithCache({
-    fetchTime: '2026-07-03T18:00+02:00',
-    restartTime: '2026-07-04T08:00+02:00',
-  });
-  await setAirplaneMode(true);
+  await cacheForecast('2026-07-03T18:00+02:00');
+  await setClock('2026-07-04T08:00+02:00');
+  await startInAirplaneMode();
 
   await openRoad('Stelvio Pass');
 

@@ -1,5 +1,6 @@
 // Drives the whole App on React Native's renderer, with the dev fakes, against a real dev server.
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import {act, configure, render, screen} from '@testing-library/react-native';
 import {createElement} from 'react';
 import {View} from 'react-native';
@@ -110,7 +111,26 @@ export function setUpAppTests() {
     await act(async () => setOnline(!isOn));
   }
 
-  return {devServer, startApp, launchApp, launchWithWeather, stopApp, setClock, setAirplaneMode};
+  /** Starts with no connection from the first frame, and a server that fails every request. */
+  async function startInAirplaneMode() {
+    await devServer.setState({isFailing: true});
+    NetInfo.addEventListener.mockImplementationOnce(listener => {
+      listener({isConnected: false, isInternetReachable: false});
+      return jest.fn();
+    });
+    return startApp();
+  }
+
+  return {
+    devServer,
+    startApp,
+    startInAirplaneMode,
+    launchApp,
+    launchWithWeather,
+    stopApp,
+    setClock,
+    setAirplaneMode,
+  };
 }
 
 export const returnToForeground = () => act(async () => setAppState('active'));

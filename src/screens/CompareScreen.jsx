@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {CacheNotice} from '../components/CacheNotice';
+import {CacheNotice} from '../components/CacheStatus';
 import {Card} from '../components/Card';
 import {NavigationBar} from '../components/NavigationBar';
 import {Screen} from '../components/Screen';

@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {RefreshControl} from 'react-native';
 import {useSelector} from 'react-redux';
-import {CacheNotice} from '../components/CacheNotice';
-import {LastUpdatedLabel} from '../components/LastUpdatedLabel';
+import {CacheNotice, LastUpdatedLabel} from '../components/CacheStatus';
 import {NavigationBar} from '../components/NavigationBar';
 import {Screen} from '../components/Screen';
 import {ScrollContent} from '../components/ScrollContent';
 import {useForecastRefresh} from '../components/useForecastRefresh';
-import {selectDays, selectDestination, selectFetchedAtMs, selectIsStale} from '../store';
+import {selectDays, selectDestination, selectIsStale} from '../store';
 import {DayNotices} from './DestinationDetail/DayNotices';
 import {DayStrip} from './DestinationDetail/DayStrip';
 import {DaySummary} from './DestinationDetail/DaySummary';
@@ -25,7 +24,6 @@ export function DestinationDetailScreen({navigation, route}) {
   const {destinationId, date} = route.params;
   const destination = useSelector(state => selectDestination(state, destinationId));
   const days = useSelector(state => selectDays(state, destinationId));
-  const fetchedAtMs = useSelector(state => selectFetchedAtMs(state, destinationId));
   const isStale = useSelector(state => selectIsStale(state, destinationId));
   const {isRefreshing, forceRefresh} = useForecastRefresh(destinationId);
   const [isTitleVisible, setIsTitleVisible] = useState(false);
@@ -72,7 +70,7 @@ export function DestinationDetailScreen({navigation, route}) {
           <MissingForecast destinationId={destinationId} />
         )}
         <RoadSettings destination={destination} />
-        <LastUpdatedLabel fetchedAtMs={fetchedAtMs} />
+        <LastUpdatedLabel destinationIds={[destinationId]} />
       </ScrollContent>
     </Screen>
   );

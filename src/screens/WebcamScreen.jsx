@@ -12,7 +12,7 @@ import {ScrollContent} from '../components/ScrollContent';
 import {useServices} from '../services/ServicesContext';
 import {createStyleHook} from '../theme';
 
-const LOAD_TIMEOUT_MS = 15000;
+const INACTIVITY_TIMEOUT_MS = 15000;
 
 export function WebcamScreen({route}) {
   const {name, url} = route.params;
@@ -20,14 +20,16 @@ export function WebcamScreen({route}) {
   const styles = useStyles();
   const {WebView} = useServices();
   const [status, setStatus] = useState('loading');
+  const [progress, setProgress] = useState(0);
 
+  // Each change of `progress` restarts the timeout, so that a slow page can finish.
   useEffect(() => {
     if (status !== 'loading') {
       return undefined;
     }
-    const timeout = setTimeout(() => setStatus('failed'), LOAD_TIMEOUT_MS);
+    const timeout = setTimeout(() => setStatus('failed'), INACTIVITY_TIMEOUT_MS);
     return () => clearTimeout(timeout);
-  }, [status]);
+  }, [status, progress]);
 
   return (
     <Screen>
@@ -47,6 +49,7 @@ export function WebcamScreen({route}) {
           <WebView
             url={url}
             style={styles.page}
+            onProgress={setProgress}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('failed')}
           />

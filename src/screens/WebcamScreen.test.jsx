@@ -32,6 +32,15 @@ test('times out after 15 s without a response', () => {
   expect(screen.getByText('Webcam unavailable')).toBeVisible();
 });
 
+test('a page that keeps making progress may take longer than 15 s', () => {
+  act(() => jest.advanceTimersByTime(10000));
+  fireEvent(screen.getByTestId('web-view'), 'progress', 0.5);
+
+  act(() => jest.advanceTimersByTime(10000));
+
+  expect(screen.queryByText('Webcam unavailable')).toBeNull();
+});
+
 test('a loaded page does not time out', () => {
   fireEvent(screen.getByTestId('web-view'), 'load');
 

@@ -21,7 +21,6 @@ export {
   parseWebcamUrl,
 } from './destinations/inputParsers';
 export {
-  selectFetchedAtMs,
   selectForecastStatus,
   selectIsStale,
   selectOldestFetchedAtMs,

@@ -5,12 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
-import {CacheNotice} from '../../components/CacheNotice';
-import {LastUpdatedLabel} from '../../components/LastUpdatedLabel';
+import {CacheNotice, LastUpdatedLabel} from '../../components/CacheStatus';
 import {TextButton} from '../../components/TextButton';
 import {useContentPadding} from '../../components/useContentPadding';
 import {useForecastRefresh} from '../../components/useForecastRefresh';
-import {selectOldestFetchedAtMs} from '../../store';
 import {spacing} from '../../theme';
 import {BestRideCard} from './BestRideCard';
 import {DestinationRow} from './DestinationRow';
@@ -30,7 +28,7 @@ export function DestinationList({destinationIds}) {
       keyExtractor={destinationId => destinationId}
       renderItem={renderRow}
       ListHeaderComponent={<ListHeader destinationIds={destinationIds} />}
-      ListFooterComponent={<ListFooter canReorder={destinationIds.length > 1} />}
+      ListFooterComponent={<ListFooter destinationIds={destinationIds} />}
       refreshing={isRefreshing}
       onRefresh={forceRefresh}
       windowSize={7}
@@ -61,15 +59,14 @@ function ListHeader({destinationIds}) {
   );
 }
 
-function ListFooter({canReorder}) {
+function ListFooter({destinationIds}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const oldestFetchedAtMs = useSelector(selectOldestFetchedAtMs);
 
   return (
     <View style={styles.footer}>
-      <LastUpdatedLabel fetchedAtMs={oldestFetchedAtMs} />
-      {canReorder ? (
+      <LastUpdatedLabel destinationIds={destinationIds} />
+      {destinationIds.length > 1 ? (
         <TextButton
           icon={ArrowUpDown}
           label={t('reorder.title')}

@@ -18,7 +18,7 @@ function ignoreNewWindow() {}
  * Shows an untrusted https page. `onError` can follow `onLoad`, and is final: remount to retry.
  * The library reports network and HTTP errors for the main frame only.
  */
-export function WebView({url, onLoad, onError, style}) {
+export function WebView({url, onProgress, onLoad, onError, style}) {
   const statusRef = useRef('loading');
   const isHttps = HTTPS_URL_PATTERN.test(url);
 
@@ -73,6 +73,7 @@ export function WebView({url, onLoad, onError, style}) {
       injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
       onShouldStartLoadWithRequest={shouldStartLoad}
       onOpenWindow={ignoreNewWindow}
+      onLoadProgress={({nativeEvent}) => onProgress(nativeEvent.progress)}
       onLoad={handleLoad}
       onError={handleError}
       onHttpError={handleError}

@@ -9,7 +9,7 @@ const HTTP_URL = 'http://webcam.example/stelvio';
 const LOCK_IDENTIFIER = 1;
 
 function renderWebView(url = HTTPS_URL) {
-  const callbacks = {onLoad: jest.fn(), onError: jest.fn()};
+  const callbacks = {onProgress: jest.fn(), onLoad: jest.fn(), onError: jest.fn()};
   render(<WebView url={url} {...callbacks} />);
   return callbacks;
 }
@@ -20,6 +20,14 @@ function requestNavigation(request) {
     ...request,
   });
 }
+
+test('a loading page reports its progress', () => {
+  const {onProgress} = renderWebView();
+
+  emitNativeEvent('RNCWebView', 'onLoadingProgress', {progress: 0.4});
+
+  expect(onProgress).toHaveBeenCalledWith(0.4);
+});
 
 test('a finished page calls onLoad', () => {
   const {onLoad} = renderWebView();

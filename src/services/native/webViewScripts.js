@@ -8,6 +8,12 @@ export const RESTRICT_PAGE_SCRIPT = `
       event.preventDefault();
     }
   }, true);
+  for (const methodName of ['click', 'showPicker', 'dispatchEvent']) {
+    const method = HTMLInputElement.prototype[methodName];
+    HTMLInputElement.prototype[methodName] = function (...parameters) {
+      return this.type === 'file' ? undefined : method.apply(this, parameters);
+    };
+  }
   true;
 `;
 

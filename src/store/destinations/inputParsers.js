@@ -5,6 +5,7 @@ const MAX_BEARING_DEG = 359;
 
 // Babel compiles \p{Cs} to a pattern that also consumes the preceding character.
 const LONE_SURROGATE_PATTERN = /^[\ud800-\udfff]$/;
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cf}]*$/u;
 // A colon before a digit starts a port, as in cam.example.com:8443.
 const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):(?!\d)/i;
 // React Native's URL class accepts any text, so it cannot validate an address.
@@ -31,7 +32,7 @@ export function truncateName(text) {
 
 export function parseName(text) {
   const name = sanitizeText(text);
-  if (name === '') {
+  if (INVISIBLE_TEXT_PATTERN.test(name)) {
     return {errorCode: 'nameEmpty'};
   }
   return countCodePoints(name) > MAX_NAME_LENGTH ? {errorCode: 'nameTooLong'} : {value: name};

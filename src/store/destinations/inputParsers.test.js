@@ -8,6 +8,7 @@ test.each([
   ['🏍\udc00', {value: '🏍'}],
   ['a'.repeat(61), {errorCode: 'nameTooLong'}],
   [' \t\u0085', {errorCode: 'nameEmpty'}],
+  ['\u200b', {errorCode: 'nameEmpty'}],
 ])('parses the name %j', (text, expected) => {
   expect(parseName(text)).toEqual(expected);
 });

@@ -1,4 +1,4 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createSlice} from '@reduxjs/toolkit';
 import {destinationDeleted} from '../destinations/destinationsSlice';
 import {selectNowMs} from '../lifecycle/environmentSlice';
 import {hydrationCompleted} from '../persistence/hydrationSlice';
@@ -43,10 +43,10 @@ export const selectFetchedAtMs = (state, id) => selectForecast(state, id)?.fetch
 export const selectForecastStatus = (state, id) =>
   selectForecast(state, id) ? 'ready' : (state.forecasts.failures[id] ?? 'loading');
 
-export const selectOldestFetchedAtMs = createSelector([selectForecastCache], cache => {
-  const fetchTimesMs = Object.values(cache).map(forecast => forecast.fetchedAtMs);
+export function selectOldestFetchedAtMs(state, ids) {
+  const fetchTimesMs = ids.map(id => selectFetchedAtMs(state, id)).filter(time => time !== null);
   return fetchTimesMs.length > 0 ? Math.min(...fetchTimesMs) : null;
-});
+}
 
 /** The age is absolute because a clock that was set back puts the fetch time in the future. */
 export function selectIsStale(state, id) {

@@ -20,11 +20,12 @@ import {
   deleteDestination,
   refreshForecasts,
   selectDays,
-  selectFetchedAtMs,
+  selectDestinationIds,
   selectForecastStatus,
   selectIsStale,
   selectOldestFetchedAtMs,
 } from '../index';
+import {selectFetchedAtMs} from './forecastsSlice';
 
 setUpStoreTests();
 
@@ -206,5 +207,7 @@ test('reports the oldest fetch time of all destinations', async () => {
 
   await app.dispatch(refreshForecasts({destinationIds: [destinations[0].id], isForced: true}));
 
-  expect(app.select(selectOldestFetchedAtMs)).toBe(NOW_MS - MINUTE_MS);
+  expect(app.select(selectOldestFetchedAtMs, app.select(selectDestinationIds))).toBe(
+    NOW_MS - MINUTE_MS,
+  );
 });
