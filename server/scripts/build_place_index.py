@@ -48,6 +48,8 @@ FORMER_REGION_NAMES = {
 }
 # Vietnam's province codes were reassigned between the two files, so their names do not apply.
 REASSIGNED_CODE_PREFIX = "VN."
+# Official names, by country and GeoNames' main name, where the latter is a foreign-language form.
+OFFICIAL_NAMES = {("CH", "Sitten"): "Sion"}
 MISSING_ELEVATION = "-9999"
 COORDINATE_DECIMALS = 4
 MIN_POPULATION_FOR_ABBREVIATIONS = 1_000_000
@@ -84,6 +86,12 @@ def is_translation(alternate_name: str, name: str) -> bool:
     if not key.isascii():
         return True
     return SequenceMatcher(a=key, b=normalize_name(name)).ratio() >= MIN_TRANSLATION_SIMILARITY
+
+
+def apply_official_name(record: GeoNamesRecord) -> GeoNamesRecord:
+    """Replace the main name. GeoNames also lists it as an alternate name, so it still matches."""
+    name = record["name"]
+    return {**record, "name": OFFICIAL_NAMES.get((record["country"], name), name)}
 
 
 def convert_record(record: GeoNamesRecord, region_names: Mapping[str, str]) -> SettlementRow:
@@ -126,7 +134,7 @@ def build_settlement_list(
     with cities_path.open(encoding="utf-8", newline="") as file:
         records = csv.DictReader(file, GEONAMES_COLUMNS, delimiter="\t", quoting=csv.QUOTE_NONE)
         rows = [
-            convert_record(record, region_names)
+            convert_record(apply_official_name(record), region_names)
             for record in records
             if record["feature_code"] not in EXCLUDED_FEATURE_CODES
         ]

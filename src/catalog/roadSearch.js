@@ -8,12 +8,29 @@ const COUNTRY_ALIASES = {
   NZ: ['NZ'],
   US: ['USA', 'United States of America', 'Vereinigte Staaten von Amerika'],
 };
+const REGION_ALIASES = {
+  Bavaria: ['Bayern'],
+  Carinthia: ['Kärnten'],
+  Graubünden: ['Grisons', 'Grigioni'],
+  Hesse: ['Hessen'],
+  Lombardy: ['Lombardia', 'Lombardei'],
+  'Lower Saxony': ['Niedersachsen'],
+  Piedmont: ['Piemonte'],
+  'Rhineland-Palatinate': ['Rheinland-Pfalz'],
+  'South Tyrol': ['Südtirol', 'Alto Adige'],
+  Styria: ['Steiermark'],
+  Thuringia: ['Thüringen'],
+  Ticino: ['Tessin'],
+  Tuscany: ['Toscana', 'Toskana'],
+  Tyrol: ['Tirol'],
+  Valais: ['Wallis'],
+};
 // Riders add these to names that lack them: "St Gotthard", "Grossglockner Pass".
 const GENERIC_WORDS = [
-  ...['pass', 'passo', 'col', 'puerto', 'joch'],
+  ...['pass', 'passo', 'paso', 'col', 'colle', 'puerto', 'joch'],
   ...['road', 'route', 'highway', 'strasse'],
-  ...['st', 'saint', 'sankt', 'mt', 'mount'],
-  ...['the', 'de', 'del', 'di', 'du'],
+  ...['st', 'saint', 'sankt', 'mt', 'mount', 'mont', 'monte'],
+  ...['the', 'de', 'del', 'della', 'dello', 'des', 'di', 'du', 'la', 'le'],
 ];
 // "glockner" should find Grossglockner, but "usa" should not find Babusar Pass.
 const MIN_INFIX_LENGTH = 4;
@@ -35,12 +52,13 @@ export function buildRoadIndex(roads, countryNamesByCode) {
 
   const entries = roads.map(road => {
     const names = [road.name, ...road.aliases].flatMap(listSpellings);
+    const regions = [road.region, ...(REGION_ALIASES[road.region] ?? [])].flatMap(listSpellings);
     const countries = [road.country, road.borderCountry].filter(Boolean).map(getCountryText);
     return {
       road,
       name: names[0],
       nameWords: ` ${names.join(' ')}`,
-      allWords: ` ${[...names, ...listSpellings(road.region), ...countries].join(' ')}`,
+      allWords: ` ${[...names, ...regions, ...countries].join(' ')}`,
       compactNames: names.map(name => name.replace(/ /g, '')).join(' '),
     };
   });

@@ -33,6 +33,8 @@ describe('matching', () => {
     ['a name and its country', 'trollstigen norway', 'Trollstigen'],
     ['a name and its border country', 'timmelsjoch italien', 'Timmelsjoch'],
     ['a name and its region', 'furka vorarlberg', 'Furkajoch'],
+    ['an English region alias', 'bernina grisons', 'Bernina Pass'],
+    ['ue in a German region alias', 'gardena suedtirol', 'Gardena Pass'],
     ['an added "St"', 'st gotthard', 'Gotthard Pass'],
     ['an added "Pass"', 'grossglockner pass', 'Grossglockner High Alpine Road'],
     ['a partly typed generic word', 'grossglockner pa', 'Grossglockner High Alpine Road'],
@@ -41,6 +43,20 @@ describe('matching', () => {
     ['a name beside an emoji', 'stelvio 🏍️', 'Stelvio Pass'],
   ])('accepts %s', (_description, query, expectedName) => {
     expect(searchNames(query)).toEqual([expectedName]);
+  });
+
+  test.each([
+    ['St Gotthard Pass', 'Gotthard Pass'],
+    ['St. Gotthard', 'Gotthard Pass'],
+    ['Trollstigen Pass', 'Trollstigen'],
+    ['Passo di Stelvio', 'Stelvio Pass'],
+    ['Passo della Stelvio', 'Stelvio Pass'],
+    ['Col de Galibier', 'Col du Galibier'],
+    ['Colle del Galibier', 'Col du Galibier'],
+    ['Mt Washington', 'Mount Washington Auto Road'],
+    ['Mt Evans', 'Mount Blue Sky Scenic Byway'],
+  ])('the common name "%s" lists %s first', (query, expectedName) => {
+    expect(searchNames(query)[0]).toBe(expectedName);
   });
 
   test.each([

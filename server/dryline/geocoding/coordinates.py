@@ -17,7 +17,8 @@ _ASCII_SYMBOLS = str.maketrans(
         "\N{RIGHT DOUBLE QUOTATION MARK}": '"',
     }
 )
-_SEPARATOR_PATTERN = re.compile(r" ?[,;/] ?| ")
+# Decimal numbers are consumed first, so that a decimal comma is never taken as a separator.
+_TOKEN_PATTERN = re.compile(r"\d+[.,]\d+(?![\d.])|(?P<separator> ?[,;/] ?| )")
 _NUMBER = r"\d+(?:[.,]\d+)?"
 # Degrees, optional minutes and seconds, and a hemisphere letter either before or after them.
 _ANGLE_PATTERN = re.compile(
@@ -50,8 +51,11 @@ def parse_coordinates(query: str) -> Coordinates | None:
     Raises CoordinatesOutOfRangeError if it is a pair of angles that is not on the globe.
     """
     text = " ".join(query.translate(_ASCII_SYMBOLS).upper().split()).strip("()[]\"' ")
-    # A comma or space can also be part of an angle, so each one is tried as the separator.
-    for separator in _SEPARATOR_PATTERN.finditer(text):
+    if _parse_angle(text):
+        return None
+    separators = (token for token in _TOKEN_PATTERN.finditer(text) if token["separator"])
+    # A space can also be part of an angle, so each separator is tried.
+    for separator in separators:
         first = _parse_angle(text[: separator.start()])
         second = _parse_angle(text[separator.end() :])
         if first and second and (coordinates := _build_coordinates(first, second)):
@@ -66,7 +70,7 @@ def _parse_angle(text: str) -> _Angle | None:
     degrees, minutes, seconds = (
         float((match[unit] or "0").replace(",", ".")) for unit in ("degrees", "minutes", "seconds")
     )
-    if minutes >= 60 or seconds >= 60:
+    if minutes >= 60 or seconds >= 60 or (match["minutes"] and not match["degrees"].isdigit()):
         return None
     hemisphere = match["prefix"] or match["suffix"]
     sign = -1 if match["sign"] == "-" or hemisphere in {"S", "W"} else 1

@@ -74,6 +74,7 @@ def _hash_sources() -> str:
 
 
 def _write_index(path: Path, settlements: Iterable[SettlementRow]) -> None:
+    # `road_search` relies on a road's place ID being its index in the catalogue.
     entries = chain(map(_convert_road, load_roads()), map(_convert_settlement, settlements))
     numbered_entries = enumerate(entries)
     engine = create_engine(URL.create("sqlite", database=str(path)), poolclass=NullPool)
@@ -110,12 +111,6 @@ def _insert_rows(connection: Connection, table: Table, rows: Sequence[tuple[obje
 
 
 def _convert_road(road: CatalogRoad) -> IndexEntry:
-    keywords = _join_keywords(
-        normalization.split_words(" ".join([road.name, *road.aliases])),
-        areas.list_region_words(road.region),
-        areas.list_country_words(road.country),
-        areas.list_country_words(road.border_country) if road.border_country else (),
-    )
     place = PlaceRow(
         name=road.name,
         region=road.region,
@@ -125,18 +120,18 @@ def _convert_road(road: CatalogRoad) -> IndexEntry:
         elevation_m=road.elevation_m,
         catalog_id=road.id,
         time_zone=road.time_zone,
-        keywords=keywords,
+        keywords=" ".join(areas.collect_road_keywords(road)),
     )
-    names = {ranking.PRIMARY_NAME: (road.name,), ranking.ROAD_ALIAS: road.aliases}
+    names = {ranking.ROAD_OR_CITY_NAME: (road.name,), ranking.ROAD_ALIAS: road.aliases}
     return IndexEntry(place, ranking.ROAD_PROMINENCE, ranking.build_search_keys(names))
 
 
 def _convert_settlement(settlement: SettlementRow) -> IndexEntry:
-    keywords = _join_keywords(
-        normalization.split_words(settlement.name),
-        areas.list_region_words(settlement.region, settlement.region_code),
-        areas.list_country_words(settlement.country),
-    )
+    keywords = {
+        *normalization.split_words(settlement.name),
+        *areas.collect_region_words(settlement.region, settlement.region_code),
+        *areas.collect_country_words(settlement.country),
+    }
     place = PlaceRow(
         name=settlement.name,
         region=settlement.region,
@@ -146,19 +141,16 @@ def _convert_settlement(settlement: SettlementRow) -> IndexEntry:
         elevation_m=int(settlement.elevation_m) if settlement.elevation_m else None,
         catalog_id=None,
         time_zone=settlement.time_zone,
-        keywords=keywords,
+        keywords=" ".join(keywords),
     )
     population = int(settlement.population)
     is_city = population >= ranking.MIN_CITY_POPULATION
+    name_kind = ranking.ROAD_OR_CITY_NAME if is_city else ranking.TOWN_NAME
     translation_kind = ranking.CITY_TRANSLATION if is_city else ranking.TOWN_TRANSLATION
     names = {
-        ranking.PRIMARY_NAME: [settlement.name],
+        name_kind: [settlement.name],
         translation_kind: settlement.translations.split(NAME_SEPARATOR),
         ranking.OTHER_NAME: settlement.other_names.split(NAME_SEPARATOR),
     }
     prominence = ranking.compute_prominence(population)
     return IndexEntry(place, prominence, ranking.build_search_keys(names))
-
-
-def _join_keywords(*word_lists: Iterable[str]) -> str:
-    return " ".join(dict.fromkeys(chain(*word_lists)))

@@ -6,7 +6,8 @@ from collections.abc import Iterable, Iterator, Sequence
 from sqlalchemy import Connection, bindparam, literal_column, select
 
 from dryline.geocoding.normalization import split_words
-from dryline.geocoding.ranking import PARTIAL_QUALIFIER_PENALTY, ROAD_PROMINENCE
+from dryline.geocoding.ranking import PARTIAL_QUALIFIER_PENALTY, ROAD_PROMINENCE, Match
+from dryline.geocoding.road_search import match_roads
 from dryline.geocoding.tables import SCORE_BAND_WIDTH, places, search_keys
 
 MAX_RESULT_COUNT = 10
@@ -16,9 +17,6 @@ MAX_WORD_COUNT = 16
 MAX_PREFIX_ROW_COUNT = 60
 # Bounds the work for a word such as "san", which is part of thousands of names.
 MAX_CANDIDATE_COUNT = 200
-
-Match = tuple[int, int]
-"""A place ID and its score."""
 
 _score_bands = range(ROAD_PROMINENCE // SCORE_BAND_WIDTH + 1)
 _SELECT_BY_PREFIX = (
@@ -47,6 +45,8 @@ def find_place_ids(connection: Connection, query: str) -> list[int]:
     """Return the IDs of the places that match `query`, best first."""
     words = split_words(query)[:MAX_WORD_COUNT]
     matches = _match_words(connection, words) if words else []
+    if len(words) > 1:
+        matches += match_roads(words)
     matches.sort(key=lambda match: match[1], reverse=True)
     return _list_distinct_ids(matches)[:MAX_RESULT_COUNT]
 

@@ -7,10 +7,13 @@ factor of ten in population, so a better match wins unless the other place is fa
 
 import math
 from collections.abc import Iterable, Iterator, Mapping
-from itertools import combinations, product
+from itertools import combinations
 from typing import NamedTuple
 
-from dryline.geocoding.normalization import split_words
+from dryline.geocoding.normalization import list_spellings
+
+Match = tuple[int, int]
+"""A place ID and its score."""
 
 
 class MatchBonus(NamedTuple):
@@ -27,7 +30,9 @@ class NameKind(NamedTuple):
     phrase: MatchBonus | None
 
 
-PRIMARY_NAME = NameKind(whole=MatchBonus(450, 0), phrase=MatchBonus(40, -250))
+# The exact bonus lifts the smallest city above any translation of the largest: "puno" is not Pune.
+ROAD_OR_CITY_NAME = NameKind(whole=MatchBonus(650, 0), phrase=MatchBonus(40, -250))
+TOWN_NAME = NameKind(whole=MatchBonus(450, 0), phrase=MatchBonus(40, -250))
 # An alias can be a town on the road, which "queenstown" should not rank below the road.
 ROAD_ALIAS = NameKind(whole=MatchBonus(60, -120), phrase=MatchBonus(-120, -300))
 CITY_TRANSLATION = NameKind(whole=MatchBonus(380, -150), phrase=MatchBonus(-200, -350))
@@ -38,18 +43,16 @@ MIN_CITY_POPULATION = 50_000
 
 # A qualifier is a word after the name. In "milan mi", it equals Michigan's code but is only the
 # start of a keyword of Milan in Italy.
-PARTIAL_QUALIFIER_PENALTY = 400
+PARTIAL_QUALIFIER_PENALTY = 600
 
 # Above that of the largest city, so that a road precedes every place that matches equally well.
 ROAD_PROMINENCE = 740
+# For a road named with other generic words. Just below the smallest settlement's exact name.
+ROAD_VARIANT_SCORE = 640
 # GeoNames gives 0 for an unknown population.
 MIN_POPULATION = 100
 # Excludes particles such as "de" and "la".
 MIN_PHRASE_LENGTH = 3
-
-_UMLAUT_DIGRAPHS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
-_SYNONYM_GROUPS = (("st", "saint", "sankt"), ("mt", "mount"), ("ft", "fort"))
-_SYNONYMS_BY_WORD = {word: group for group in _SYNONYM_GROUPS for word in group}
 
 
 def compute_prominence(population: int) -> int:
@@ -67,7 +70,7 @@ def build_search_keys(names_by_kind: Mapping[NameKind, Iterable[str]]) -> dict[s
 
 
 def _list_keys(name: str, kind: NameKind) -> Iterator[tuple[str, MatchBonus]]:
-    for words in _list_spellings(name):
+    for words in list_spellings(name):
         yield " ".join(words), kind.whole
         if kind.phrase and len(words) > 1:
             # Without spaces, for "stilfserjoch".
@@ -76,9 +79,3 @@ def _list_keys(name: str, kind: NameKind) -> Iterator[tuple[str, MatchBonus]]:
                 phrase = " ".join(words[start:end])
                 if len(phrase) >= MIN_PHRASE_LENGTH:
                     yield phrase, kind.phrase
-
-
-def _list_spellings(name: str) -> Iterator[tuple[str, ...]]:
-    """Yield the words of each way to type `name`: "fuessen" for Füssen, "sankt" for "St"."""
-    for spelling in {name.lower(), name.lower().translate(_UMLAUT_DIGRAPHS)}:
-        yield from product(*[_SYNONYMS_BY_WORD.get(word, [word]) for word in split_words(spelling)])

@@ -43,6 +43,28 @@ def test_other_text_is_not_a_point(query):
     assert parse_coordinates(query) is None
 
 
+@pytest.mark.parametrize(
+    "query", ["46,53", "46,5286", "-33,9", "46,53°", "N46,53", "46,53;", "46°31,7", "N 46° 31.716"]
+)
+def test_one_angle_is_not_a_point(query):
+    assert parse_coordinates(query) is None
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("46,5286,10", (46.5286, 10)),
+        ("46,53° 10,45", (46.53, 10.45)),
+        ("46, 10", (46, 10)),
+        ("46,-10", (46, -10)),
+        ("46,10.45", (46, 10.45)),
+        ("46.53,10", (46.53, 10)),
+    ],
+)
+def test_distinguishes_a_decimal_comma_from_a_separator(query, expected):
+    assert parse_coordinates(query) == expected
+
+
 @pytest.mark.parametrize("query", ["90.01, 0", "-91, 0", "0, 180.01", "0 181W", f"{'9' * 90}, 0"])
 def test_refuses_a_point_outside_the_range(query):
     with pytest.raises(CoordinatesOutOfRangeError):

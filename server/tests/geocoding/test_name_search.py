@@ -67,6 +67,11 @@ def test_completes_a_prefix(search, query, expected):
 @pytest.mark.parametrize(
     ("query", "expected"),
     [
+        ("wien", "Vienna, Vienna"),
+        ("roma", "Rome, Lazio"),
+        ("milano", "Milan, Lombardy"),
+        ("venezia", "Venice, Veneto"),
+        ("Sitten", "Sion, Valais"),
         ("Mailand", "Milan, Lombardy"),
         ("Sterzing", "Vipiteno, Trentino-Alto Adige"),
         ("Москва", "Moscow, Moscow"),
@@ -96,8 +101,35 @@ def test_a_region_or_country_narrows_the_results(search, query, expected):
     assert search(query) == [expected]
 
 
-def test_another_country_excludes_the_place(search):
-    assert search("Bormio Norway") == []
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("Villach Kaernten", "Villach, Carinthia"),
+        ("Bozen Suedtirol", "Bolzano, Trentino-Alto Adige"),
+        ("Neumarkt, Suedtirol", "Egna, Trentino-Alto Adige"),
+        ("Chur Graubuenden", "Chur, Grisons"),
+        ("Ulm Baden-Wuerttemberg", "Ulm, Baden-Wurttemberg"),
+        ("Lienz Oesterreich", "Lienz, Tyrol"),
+        ("Wil St. Gallen", "Wil, Saint Gallen"),
+        ("Koblenz Rhineland-Palatinate", "Koblenz, Rheinland-Pfalz"),
+        ("Bernina Grisons", "Bernina Pass, Graubünden"),
+    ],
+)
+def test_accepts_other_names_and_spellings_of_a_qualifier(search, query, expected):
+    assert search(query)[0] == expected
+
+
+@pytest.mark.parametrize("query", ["Bormio Norway", "Passo di Stelvio Norway"])
+def test_another_country_excludes_the_place(search, query):
+    assert search(query) == []
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [("Puno", "Puno, Puno"), ("Frisco", "Frisco, Texas"), ("Sion", "Sion, Valais")],
+)
+def test_a_main_name_precedes_an_alternate_name_of_a_larger_city(search, query, expected):
+    assert search(query)[0] == expected
 
 
 @pytest.mark.parametrize(
