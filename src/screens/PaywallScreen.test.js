@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {setUpAppTests} from '../../jest/appDriver';
-import {deferNextCall} from '../../jest/storeBuilders';
+import {buildServiceError, deferNextCall} from '../../jest/storeBuilders';
 import {pressButton, selectOption} from '../../jest/userActions';
 
 const {launchApp} = setUpAppTests();
@@ -80,6 +80,15 @@ test('a failed purchase says so', async () => {
   await pressButton('Subscribe');
 
   expect(await screen.findByText(/^The purchase didn't go through/)).toBeVisible();
+});
+
+test('a purchase that awaits approval says so', async () => {
+  jest.spyOn(billing, 'purchase').mockRejectedValue(buildServiceError('pending'));
+  await pressButton('Get Premium');
+
+  await pressButton('Subscribe');
+
+  expect(await screen.findByText(/^The store is waiting for approval/)).toBeVisible();
 });
 
 test('restores a purchase made on another device', async () => {

@@ -12,7 +12,7 @@ const DATABASE_NAME = 'dryline';
 const createTasks = () => ({
   dataDeletion: null,
   entitlementRead: null,
-  forecastBatchesById: new Map(),
+  forecastRequestsById: new Map(),
   isPurchasing: false,
   isSyncStarted: false,
   queueFlush: null,

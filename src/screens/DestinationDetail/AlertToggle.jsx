@@ -5,7 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {SwitchRow} from '../../components/SwitchRow';
 import {TextButton} from '../../components/TextButton';
 import {usePaywall} from '../../components/usePaywall';
-import {selectPushPermission, setAlertsOn} from '../../store';
+import {selectPushPermission, setAlertsOn, showToast} from '../../store';
 
 export function AlertToggle({destination}) {
   const {t} = useTranslation();
@@ -17,6 +17,8 @@ export function AlertToggle({destination}) {
     const outcome = await dispatch(setAlertsOn(destination.id, isOn));
     if (outcome === 'limitReached') {
       openPaywall(() => handleChange(isOn));
+    } else if (outcome === 'failed') {
+      dispatch(showToast({code: 'permissionFailed'}));
     }
   }
 

@@ -3,7 +3,6 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {CacheNotice, LastUpdatedLabel} from '../../components/CacheStatus';
 import {TextButton} from '../../components/TextButton';

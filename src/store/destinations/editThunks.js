@@ -44,7 +44,7 @@ function selectAlertRestriction(state, id) {
   return selectCanEnableAlerts(state, id) ? null : 'limitReached';
 }
 
-/** The thunk resolves to 'done', 'readOnly', 'limitReached', 'denied' or 'unavailable'. */
+/** The thunk resolves to 'done', 'readOnly', 'limitReached', 'denied', 'unavailable' or 'failed'. */
 export const setAlertsOn = (id, alertsOn) => async (dispatch, getState) => {
   const saveChange = () => dispatch(editDestination(id, {alertsOn}));
   if (!alertsOn) {

@@ -46,28 +46,31 @@ function fetchForecast(id) {
   };
 }
 
+/** Fetches `ids`, keeping one promise for each in `tasks.forecastRequestsById` until it settles. */
 function fetchForecastBatch(ids) {
-  return async (dispatch, getState, {tasks}) => {
-    const remainingIds = [...ids];
-    const failedIds = [];
+  return async (dispatch, getState, {tasks: {forecastRequestsById}}) => {
+    const queue = [];
+    for (const id of ids) {
+      forecastRequestsById.set(id, new Promise(resolve => queue.push({id, resolve})));
+    }
+    let hasReportedFailure = false;
 
     async function runWorker() {
-      while (remainingIds.length > 0) {
-        const id = remainingIds.shift();
+      while (queue.length > 0) {
+        const {id, resolve} = queue.shift();
         const {hasFailed} = await dispatch(fetchForecast(id));
-        tasks.forecastBatchesById.delete(id);
-        if (hasFailed) {
-          failedIds.push(id);
+        // A destination without a cache shows its failure in place of its scores.
+        if (hasFailed && !hasReportedFailure && selectForecast(getState(), id)) {
+          hasReportedFailure = true;
+          dispatch(showToast({code: 'refreshFailed'}));
         }
+        forecastRequestsById.delete(id);
+        resolve();
       }
     }
 
     dispatch(forecastsRequested(ids));
     await Promise.all(Array.from({length: WORKER_COUNT}, runWorker));
-    // A destination without a cache shows its failure in place of its scores.
-    if (failedIds.some(id => selectForecast(getState(), id))) {
-      dispatch(showToast({code: 'refreshFailed'}));
-    }
   };
 }
 
@@ -77,16 +80,24 @@ function fetchForecastBatch(ids) {
  * of `destinationIds`, by default every destination, have settled.
  */
 export function refreshForecasts({destinationIds, isForced = false} = {}) {
-  return async (dispatch, getState, {tasks: {forecastBatchesById}}) => {
+  return async (dispatch, getState, {tasks: {forecastRequestsById}}) => {
     const state = getState();
     const ids = destinationIds ?? selectDestinationIds(state);
     const dueIds = ids.filter(
-      id => !forecastBatchesById.has(id) && (isForced || isRefreshDue(state, id, Date.now())),
+      id => !forecastRequestsById.has(id) && (isForced || isRefreshDue(state, id, Date.now())),
     );
     if (dueIds.length > 0) {
-      const batch = dispatch(fetchForecastBatch(dueIds));
-      dueIds.forEach(id => forecastBatchesById.set(id, batch));
+      dispatch(fetchForecastBatch(dueIds));
     }
-    await Promise.all(ids.map(id => forecastBatchesById.get(id)));
+    await Promise.all(ids.map(id => forecastRequestsById.get(id)));
+  };
+}
+
+/** Also repeats the running requests that go on to fail, as they may on a previous connection. */
+export function retryForecasts() {
+  return async (dispatch, _getState, {tasks}) => {
+    const runningIds = [...tasks.forecastRequestsById.keys()];
+    await dispatch(refreshForecasts());
+    await dispatch(refreshForecasts({destinationIds: runningIds}));
   };
 }

@@ -1,6 +1,6 @@
 import {AppState} from 'react-native';
 import {watchConnectivity} from '../../api/connectivity';
-import {refreshForecasts} from '../forecasts/refreshForecasts';
+import {retryForecasts} from '../forecasts/refreshForecasts';
 import {selectIsHydrated} from '../persistence/hydrationSlice';
 import {refreshEntitlement, refreshExpiredEntitlement} from '../premium/entitlementThunks';
 import {receivePush} from '../push/messageThunks';
@@ -15,7 +15,7 @@ import {startMinuteTimer} from './startMinuteTimer';
 const syncRemoteState = () => dispatch => {
   dispatch(refreshEntitlement());
   dispatch(refreshPushToken());
-  dispatch(refreshForecasts());
+  dispatch(retryForecasts());
   dispatch(retryWriteQueue());
 };
 

@@ -9,7 +9,7 @@ import {
   selectAreSlicesLoaded,
   selectHydrationStatus,
 } from './hydrationSlice';
-import {decodeRecord, encodeRecord} from './storageFormat';
+import {decodeRecord, encodeRecord, recoverDestinations} from './storageFormat';
 import {createStorageWriter} from './storageWriter';
 import {STORED_SLICE_NAMES} from './storedShapes';
 
@@ -55,10 +55,11 @@ export function createPersistence(storage, getStore) {
 
   function decodeSlice(text, key) {
     const data = decodeRecord(text, key);
-    if (data === undefined) {
-      corruptKeys.add(key);
+    if (data !== undefined) {
+      return data;
     }
-    return data;
+    corruptKeys.add(key);
+    return key === 'destinations' ? recoverDestinations(text) : undefined;
   }
 
   /** Loads the forecasts before reporting 'ready', so that the first screen has its scores. */

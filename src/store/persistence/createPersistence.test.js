@@ -121,6 +121,12 @@ describe.each(CORRUPT_TEXTS)('the corrupt value %s', text => {
   });
 });
 
+test('one invalid destination does not cost the others', async () => {
+  const app = await launchStore({destinations: [first, {...second, lat: 'north'}]});
+
+  expect(app.select(selectDestinations)).toEqual([first]);
+});
+
 test('sends the destinations that the server lacks after losing the write queue', async () => {
   await runFirstLaunch();
   await getStorage().setItem('writeQueue', '{');

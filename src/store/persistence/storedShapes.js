@@ -17,6 +17,23 @@ import {
 const isTimeOfDay = matchesPattern(/^\d{2}:\d{2}$/);
 const isEpochMs = value => isNumber(value) && isNumber(new Date(value).getTime());
 
+export const isDestination = hasShape({
+  id: isUuid,
+  catalogId: isNullOr(isString),
+  name: isString,
+  lat: isNumber,
+  lon: isNumber,
+  elevationM: isNullOr(isNumber),
+  country: isNullOr(isString),
+  region: isNullOr(isString),
+  bearingDeg: isNullOr(isNumber),
+  shaded: isBoolean,
+  webcamUrl: isNullOr(isString),
+  alertsOn: isBoolean,
+  sortIndex: isNumber,
+  createdAt: isTimestamp,
+});
+
 const VALIDATORS_BY_SLICE = {
   deviceId: isUuid,
   profile: hasShape({
@@ -28,24 +45,7 @@ const VALIDATORS_BY_SLICE = {
     quietStart: isTimeOfDay,
     quietEnd: isTimeOfDay,
   }),
-  destinations: isArrayOf(
-    hasShape({
-      id: isUuid,
-      catalogId: isNullOr(isString),
-      name: isString,
-      lat: isNumber,
-      lon: isNumber,
-      elevationM: isNullOr(isNumber),
-      country: isNullOr(isString),
-      region: isNullOr(isString),
-      bearingDeg: isNullOr(isNumber),
-      shaded: isBoolean,
-      webcamUrl: isNullOr(isString),
-      alertsOn: isBoolean,
-      sortIndex: isNumber,
-      createdAt: isTimestamp,
-    }),
-  ),
+  destinations: isArrayOf(isDestination),
   writeQueue: hasShape({
     writes: isArrayOf(hasShape({recordId: isString, revision: isNumber})),
     lastRevision: isNumber,

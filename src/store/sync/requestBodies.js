@@ -3,6 +3,17 @@ import {getDeviceLanguage} from '../../i18n/language';
 import {selectProfile} from '../profile/profileSlice';
 import {selectPushToken} from '../push/registrationSlice';
 
+/**
+ * A phone set to a fixed offset reports a name such as GMT+01:00. IANA's fixed zones have the
+ * opposite sign and whole hours only.
+ */
+function getIanaTimeZone() {
+  return getTimeZone().replace(
+    /^GMT([+-])(\d\d):?\d\d$/,
+    (_name, sign, hours) => `Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}`,
+  );
+}
+
 export function buildDeviceBody(state, platform) {
   const {alertThreshold, quietStart, quietEnd, ridingStyle} = selectProfile(state);
   return {
@@ -12,7 +23,7 @@ export function buildDeviceBody(state, platform) {
     quietStart,
     quietEnd,
     ridingStyle,
-    timeZone: getTimeZone(),
+    timeZone: getIanaTimeZone(),
     language: getDeviceLanguage(),
   };
 }

@@ -6,6 +6,7 @@ import {
   selectLastRevision,
   selectNextWrite,
   writePostponed,
+  writeSettled,
 } from './writeQueueSlice';
 
 const canSendWrite = (state, tasks) =>
@@ -25,7 +26,10 @@ function sendQueuedWrites() {
       if (outcome === 'deviceUnknown' && canRegister) {
         canRegister = false;
         dispatch(deviceWriteQueued());
-      } else if (outcome !== 'settled') {
+      } else if (outcome === 'deviceUnknown') {
+        // The next accepted device write queues whatever the server lacks.
+        dispatch(writeSettled(write));
+      } else if (outcome === 'retryable') {
         dispatch(writePostponed(write));
         break;
       }

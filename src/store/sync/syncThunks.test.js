@@ -1,3 +1,4 @@
+import {getTimeZone} from 'react-native-localize';
 import {
   buildDestination,
   buildDestinations,
@@ -36,6 +37,18 @@ test('sends nothing before onboarding is finished', async () => {
   await app.dispatch(completeOnboarding());
 
   expect(app.api.putDevice).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['GMT+01:00', 'Etc/GMT-1'],
+  ['GMT-1000', 'Etc/GMT+10'],
+  ['Etc/GMT+10', 'Etc/GMT+10'],
+])('sends the system time zone %s as %s', async (systemTimeZone, expectedTimeZone) => {
+  getTimeZone.mockReturnValueOnce(systemTimeZone);
+
+  const app = await launchStore();
+
+  expect(app.api.putDevice.mock.calls[0][0].timeZone).toBe(expectedTimeZone);
 });
 
 describe('after onboarding', () => {
@@ -93,6 +106,7 @@ describe('after onboarding', () => {
     app.api.putDevice.mockRejectedValue(buildServerError(422));
 
     await renameDestination(app, firstId, 'A');
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
 
     expect(app.getToastCode()).toBe('profileSyncRejected');
     expect(listSentNames(app)).toEqual(['A', 'A']);
