@@ -1,4 +1,4 @@
-// The 12 acceptance checks. They run on the real clock, so they must hold at any time of day.
+// The 12 acceptance checks.
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildSavedRoad, setUpAppTests} from '../jest/appDriver';
 import {

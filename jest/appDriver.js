@@ -40,15 +40,28 @@ export function setPhoneLanguage(languageCode) {
 const waitForStorageWrites = () =>
   act(() => new Promise(resolve => setTimeout(resolve, STORAGE_WRITE_DELAY_MS)));
 
-/** Gives each test of the calling file a fresh install. Call it at the file's top level. */
-export function setUpAppTests() {
-  const devServer = setUpDevServer();
+/** The App keeps rendering, from timers and responses, while a test awaits one of these calls. */
+function wrapRequestsInAct(devServer) {
+  const {setState, runAlertJob, listPushes} = devServer;
+  return Object.assign(devServer, {
+    setState: async changes => act(() => setState(changes)),
+    runAlertJob: async () => act(runAlertJob),
+    listPushes: async () => act(listPushes),
+  });
+}
 
-  beforeEach(() => {
+/**
+ * Gives each test of the calling file a fresh install, with the clocks of phone and server at
+ * 08:00 on Saturday 4 July 2026 in the Alps. Call it at the file's top level.
+ */
+export function setUpAppTests() {
+  const devServer = wrapRequestsInAct(setUpDevServer());
+
+  beforeEach(async () => {
     clearAllMockStorages();
     jest.clearAllMocks();
     setPhoneLanguage('en');
-    Date.now = readRealTime;
+    await setClock(NOW_MS);
   });
 
   /** Renders App on the current storage. `prepare({services, controls})` runs first. */
@@ -94,13 +107,9 @@ export function setUpAppTests() {
     await devServer.setState({now: new Date(time).toISOString()});
   }
 
-  /**
-   * Starts at 08:00 on Saturday 4 July 2026 in the Alps, with Stelvio Pass and a fresh cached
-   * forecast built from `forecastOptions`, the options of buildForecast.
-   */
+  /** Starts with Stelvio Pass and a fresh cache. `forecastOptions` are those of buildForecast. */
   async function launchWithWeather(forecastOptions, launchOptions) {
     const road = buildSavedRoad('stelvio-pass');
-    await setClock(NOW_MS);
     const forecasts = [buildCachedForecast(road, forecastOptions)];
     return launchApp({roads: [road], forecasts, ...launchOptions});
   }

@@ -7,6 +7,10 @@ import axios from 'axios';
 const SERVER_DIRECTORY = path.join(__dirname, '..', 'server');
 const ADDRESS_PATTERN = /^Dryline dev server: (\S+)/;
 
+// The server closes a connection after 5 idle seconds. While a slow render blocks the event loop,
+// Node misses that, and the next request on the connection would fail.
+axios.defaults.headers.common.Connection = 'close';
+
 function waitForAddress(serverProcess) {
   let errorOutput = '';
   // Both pipes are read for as long as the server runs: a full pipe would block it.

@@ -37,7 +37,6 @@ describe('best ride ahead', () => {
   });
 
   test('names the hazards when every good day has some', async () => {
-    await setClock('2026-07-04T08:00+02:00');
     await launchApp({scenario: 'afternoon-storm', roads: ['sella-pass']});
 
     expect(await screen.findByTestId('best-ride')).toHaveTextContent(/Heavy rain 14:00–16:00/);

@@ -1,13 +1,13 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {setUpAppTests} from '../../../jest/appDriver';
-import {buildCachedForecast, buildDestinations, NOW_MS} from '../../../jest/storeBuilders';
+import {buildCachedForecast, buildDestinations} from '../../../jest/storeBuilders';
 import {findScoredRow, pressButton} from '../../../jest/userActions';
 import {ScoreGauge} from '../../components/ScoreGauge';
 
 // Each row and the best ride card render one gauge, so its calls count their renders.
 jest.mock('../../components/ScoreGauge', () => ({ScoreGauge: jest.fn(() => null)}));
 
-const {devServer, launchApp, setClock} = setUpAppTests();
+const {devServer, launchApp} = setUpAppTests();
 
 /** Starts with 100 roads, all with an ideal cached forecast but the second, whose request fails. */
 async function launchWithHundredRoads() {
@@ -16,7 +16,6 @@ async function launchWithHundredRoads() {
   const forecasts = roads
     .filter(road => road !== roads[1])
     .map(road => ({...forecast, destinationId: road.id}));
-  await setClock(NOW_MS);
   await devServer.setState({isFailing: true});
   await launchApp({scenario: 'overcast', roads, forecasts, isPremium: true});
   await screen.findByText('Forecast unavailable, retry');
@@ -31,7 +30,7 @@ test('a list of 100 roads mounts only its first rows', async () => {
 
 test('an arriving forecast re-renders no other road', async () => {
   const roads = await launchWithHundredRoads();
-  await act(() => devServer.setState({isFailing: false}));
+  await devServer.setState({isFailing: false});
   ScoreGauge.mockClear();
 
   await pressButton('Retry');
