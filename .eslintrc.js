@@ -1,21 +1,38 @@
 const TEST_FILES = ['**/*.test.{js,jsx}', 'jest/**'];
+const COLOR_PATTERN = '/(^| )(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i';
 
-/** Builds an override that forbids `files` to import from the named directories or from dev/. */
-function forbidImports(files, directories) {
-  const patterns = ['dev', ...directories].map(directory => ({
-    group: [`**/../${directory}`, `./${directory}`],
-    message: `${files.join(', ')} must not import ${directory}/. See docs/architecture.md.`,
+const ICON_INDEX_RESTRICTION = {
+  name: 'lucide-react-native',
+  message: 'Import lucide-react-native/icons/NAME: Metro bundles every icon of the index.',
+};
+
+const SYNTAX_RESTRICTIONS = [
+  {
+    selector: 'ImportExpression, CallExpression[callee.name="require"]',
+    message: 'Use a static import: no-restricted-imports checks no other form.',
+  },
+  {
+    selector: 'BinaryExpression > Literal[value="web"]',
+    message: 'Pass browser behaviour in from dev/preview.',
+  },
+];
+
+const COLOR_RESTRICTIONS = [
+  `Literal[value=${COLOR_PATTERN}]`,
+  `TemplateElement[value.raw=${COLOR_PATTERN}]`,
+  'Property[key.name=/^color$|Color$/] > Literal.value',
+].map(selector => ({selector, message: 'Use a colour token from src/theme.'}));
+
+/** Builds an override that forbids `files` to import from `paths`, dev/ or jest/, at any depth. */
+function forbidImports(files, paths) {
+  const patterns = ['dev', 'jest', ...paths].map(path => ({
+    group: [`./${path}`, `../**/${path}`],
+    message: `${files.join(', ')} must not import ${path}. See docs/architecture.md.`,
   }));
-  const paths = [
-    {
-      name: 'lucide-react-native',
-      message: 'Import lucide-react-native/icons/NAME: Metro bundles every icon of the index.',
-    },
-  ];
   return {
     files,
     excludedFiles: TEST_FILES,
-    rules: {'no-restricted-imports': ['error', {paths, patterns}]},
+    rules: {'no-restricted-imports': ['error', {paths: [ICON_INDEX_RESTRICTION], patterns}]},
   };
 }
 
@@ -46,7 +63,7 @@ module.exports = {
     {files: ['*.mjs', 'benchmarks/**', 'e2e/**', '*.config.js'], env: {node: true}},
     {
       files: ['src/**'],
-      excludedFiles: [...TEST_FILES, 'src/theme/**'],
+      excludedFiles: TEST_FILES,
       plugins: ['i18next'],
       rules: {
         'i18next/no-literal-string': [
@@ -55,7 +72,7 @@ module.exports = {
             mode: 'jsx-only',
             callees: {exclude: ['t', 'formatDate']},
             'jsx-attributes': {
-              include: ['aria-label', 'label', 'message', 'placeholder', 'title'],
+              include: ['.*[lL]abel', 'description', '.*[mM]essage', 'placeholder', 'title'],
             },
           },
         ],
@@ -63,21 +80,21 @@ module.exports = {
           'error',
           {name: '__DEV__', message: 'Pass development behaviour in from dev/index.js.'},
         ],
-        'no-restricted-syntax': [
-          'error',
-          {
-            selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-            message: 'Use a colour token from src/theme.',
-          },
-        ],
+        'no-restricted-syntax': ['error', ...SYNTAX_RESTRICTIONS, ...COLOR_RESTRICTIONS],
       },
     },
+    {files: ['src/theme/**'], rules: {'no-restricted-syntax': ['error', ...SYNTAX_RESTRICTIONS]}},
     forbidImports(['./index.js', 'src/**'], []),
-    forbidImports(['src/components/**'], ['screens']),
-    forbidImports(['src/store/**'], ['screens', 'components', 'navigation']),
+    // 'store/*' leaves only the store's index.js importable.
+    forbidImports(['src/screens/**'], ['navigation', 'store/*', 'api']),
     forbidImports(
-      ['src/api/**', 'src/scoring/**', 'src/catalog/**'],
-      ['screens', 'components', 'navigation', 'store'],
+      ['src/components/**', 'src/services/**'],
+      ['navigation', 'screens', 'store/*', 'api'],
+    ),
+    forbidImports(['src/store/**'], ['navigation', 'screens', 'components']),
+    forbidImports(
+      ['src/{api,catalog,i18n,scoring,theme}/**'],
+      ['navigation', 'screens', 'components', 'store'],
     ),
   ],
 };

@@ -31,7 +31,7 @@ export default defineConfig({
     strictPort: true,
     // The API sends no CORS headers, since a phone needs none.
     proxy: {
-      '/api/': {target: apiUrl, changeOrigin: true, rewrite: path => path.replace('/api', '')},
+      '/api/': {target: apiUrl, changeOrigin: true, rewrite: url => url.replace('/api', '')},
       '/dev/': devServerUrl,
     },
   },
