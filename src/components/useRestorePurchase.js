@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {restorePremium, showToast} from '../store';
 
-const TOAST_CODE_BY_OUTCOME = {
-  restored: 'premiumActive',
-  nothingToRestore: 'nothingToRestore',
-  failed: 'restoreFailed',
-  unavailable: 'billingUnavailable',
+const TOAST_BY_OUTCOME = {
+  restored: {code: 'premiumActive'},
+  nothingToRestore: {code: 'nothingToRestore'},
+  failed: {code: 'restoreFailed'},
+  unavailable: {code: 'billingUnavailable'},
 };
 
 /** Returns `restorePurchase`, which reports its outcome in a toast, and whether it is running. */
@@ -18,7 +18,7 @@ export function useRestorePurchase() {
     setIsRestoring(true);
     const outcome = await dispatch(restorePremium());
     setIsRestoring(false);
-    dispatch(showToast({code: TOAST_CODE_BY_OUTCOME[outcome]}));
+    dispatch(showToast(TOAST_BY_OUTCOME[outcome]));
   }
 
   return {isRestoring, restorePurchase};
