@@ -2,7 +2,7 @@
 import {clearAllMockStorages, createAsyncStorage} from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import {AppState} from 'react-native';
-import {ApiError} from '../src/api/ApiError';
+import {RequestError} from '../src/api/RequestError';
 import {ServiceError} from '../src/services/ServiceError';
 import {createAppStore, selectToast, startAppLifecycle} from '../src/store';
 import {createUuid} from '../src/store/createUuid';
@@ -23,8 +23,8 @@ export const PREMIUM_ENTITLEMENT = {
   source: 'store',
 };
 
-export const buildNetworkError = () => new ApiError('Network Error');
-export const buildServerError = (status, code = 'error') => new ApiError(code, {status, code});
+export const buildNetworkError = () => new RequestError('Network Error');
+export const buildServerError = (status, code = 'error') => new RequestError(code, {status, code});
 export const buildServiceError = code => new ServiceError(code, code);
 
 export function buildDestination(overrides) {

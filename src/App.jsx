@@ -8,7 +8,7 @@ import {PushBanner} from './components/PushBanner';
 import {RenderErrorBoundary} from './components/RenderErrorBoundary';
 import {ToastHost} from './components/ToastHost';
 import {createI18n} from './i18n/createI18n';
-import {getDeviceLanguage} from './i18n/language';
+import {getPreferredLanguage} from './i18n/language';
 import {AppNavigator} from './navigation/AppNavigator';
 import {ServicesContext} from './services/ServicesContext';
 import {createAppStore, retryHydration, selectHydrationStatus, startAppLifecycle} from './store';
@@ -17,7 +17,7 @@ import {SystemThemeProvider} from './theme';
 /** `services` holds all that differs between entry points; docs/architecture.md lists it. */
 export function App({services}) {
   const [store] = useState(() => createAppStore({services}));
-  const [i18n] = useState(() => createI18n(getDeviceLanguage()));
+  const [i18n] = useState(() => createI18n(getPreferredLanguage()));
 
   useEffect(() => startAppLifecycle(store, services), [store, services]);
 

@@ -1,5 +1,5 @@
 import axios, {HttpStatusCode} from 'axios';
-import {ApiError} from './ApiError';
+import {RequestError} from './RequestError';
 import {isErrorBody, isHourlyWeather, isPlace, isStoredDevice} from './responseShapes';
 import {isArrayOf} from './validators';
 
@@ -12,12 +12,12 @@ const hasNoContent = response => response.status === HttpStatusCode.NoContent;
 
 function convertAxiosError({message, response}) {
   return isErrorBody(response?.data)
-    ? new ApiError(response.data.message, {status: response.status, code: response.data.code})
-    : new ApiError(message);
+    ? new RequestError(response.data.message, {status: response.status, code: response.data.code})
+    : new RequestError(message);
 }
 
 /**
- * Creates the client of the Dryline server. Every method rejects with an ApiError.
+ * Creates the client of the Dryline server. Every method rejects with a RequestError.
  *
  * A captive portal answers any request with a page and a status of its own, so a response counts
  * as the server's only if it has the documented shape.
@@ -37,7 +37,7 @@ export function createApiClient({apiUrl, getDeviceId}) {
       throw convertAxiosError(error);
     }
     if (!isExpectedResponse(response)) {
-      throw new ApiError(`The response with status ${response.status} has an unexpected body.`);
+      throw new RequestError(`The response with status ${response.status} has an unexpected body.`);
     }
     return response;
   }

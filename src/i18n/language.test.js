@@ -1,5 +1,5 @@
 import {getLocales} from 'react-native-localize';
-import {getDeviceLanguage} from './language';
+import {getPreferredLanguage} from './language';
 
 test.each([
   [['de', 'en'], 'de'],
@@ -8,5 +8,5 @@ test.each([
 ])('the device languages %j give "%s"', (languageCodes, expectedLanguage) => {
   getLocales.mockReturnValue(languageCodes.map(languageCode => ({languageCode})));
 
-  expect(getDeviceLanguage()).toBe(expectedLanguage);
+  expect(getPreferredLanguage()).toBe(expectedLanguage);
 });

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import NativeMapView, {Marker} from 'react-native-maps';
-import {computeMapRegion} from './mapRegion';
+import {computeBoundingRegion} from './mapRegion';
 
 const CENTER_ANCHOR = {x: 0.5, y: 0.5};
 
@@ -11,7 +11,7 @@ export function MapView({pins, isInteractive, onPinPress, style}) {
   const [isMapReady, setIsMapReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
 
-  const region = computeMapRegion(pins);
+  const region = computeBoundingRegion(pins);
   const {latitude, longitude, latitudeDelta, longitudeDelta} = region ?? {};
   const canFit = isMapReady && hasSize && pins.length > 0;
 

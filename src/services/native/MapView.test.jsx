@@ -3,7 +3,7 @@ import {render, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import NativeMapView, {Marker} from 'react-native-maps';
 import {emitNativeEvent, getNativeView} from '../../../jest/nativeViews';
-import {computeMapRegion} from './mapRegion';
+import {computeBoundingRegion} from './mapRegion';
 import {MapView} from './MapView';
 
 const animateToRegion = jest.spyOn(NativeMapView.prototype, 'animateToRegion').mockImplementation();
@@ -34,7 +34,7 @@ test('a map that is ready before its layout is fitted only after the layout', ()
   expect(animateToRegion).not.toHaveBeenCalled();
 
   emitLayout();
-  expect(animateToRegion).toHaveBeenCalledWith(computeMapRegion(pins), 0);
+  expect(animateToRegion).toHaveBeenCalledWith(computeBoundingRegion(pins), 0);
 });
 
 test('a new pin fits the map again', () => {
@@ -43,7 +43,7 @@ test('a new pin fits the map again', () => {
 
   screen.rerender(<MapView pins={pins} isInteractive />);
 
-  expect(animateToRegion).toHaveBeenCalledWith(computeMapRegion(pins), 0);
+  expect(animateToRegion).toHaveBeenCalledWith(computeBoundingRegion(pins), 0);
 });
 
 test('a new score does not move the camera', () => {

@@ -6,7 +6,7 @@ const MAX_MERCATOR_LATITUDE_DEG = 85;
 const MAX_LONGITUDE_SPAN_DEG = 359;
 
 /** Returns the react-native-maps region that contains all `points`, or undefined for none. */
-export function computeMapRegion(points) {
+export function computeBoundingRegion(points) {
   if (points.length === 0) {
     return undefined;
   }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {computeMapRegion} from './mapRegion';
+import {computeBoundingRegion} from './mapRegion';
 
 const PROPERTY_OPTIONS = {seed: 1};
 const TOLERANCE_DEG = 1e-9;
@@ -21,11 +21,11 @@ function containsPoint(region, {lat, lon}) {
 }
 
 test('no points give no region', () => {
-  expect(computeMapRegion([])).toBeUndefined();
+  expect(computeBoundingRegion([])).toBeUndefined();
 });
 
 test('one point is centred in a region of the minimum span', () => {
-  expect(computeMapRegion([{lat: 46.53, lon: 10.45}])).toEqual({
+  expect(computeBoundingRegion([{lat: 46.53, lon: 10.45}])).toEqual({
     latitude: expect.closeTo(46.53),
     longitude: 10.45,
     latitudeDelta: expect.closeTo(0.12),
@@ -34,7 +34,7 @@ test('one point is centred in a region of the minimum span', () => {
 });
 
 test('several points are fitted with padding', () => {
-  const region = computeMapRegion([
+  const region = computeBoundingRegion([
     {lat: 44, lon: 6},
     {lat: 48, lon: 14},
   ]);
@@ -43,7 +43,7 @@ test('several points are fitted with padding', () => {
 });
 
 test('points on both sides of longitude 180 are fitted across it', () => {
-  const region = computeMapRegion([
+  const region = computeBoundingRegion([
     {lat: -41, lon: 175},
     {lat: -14, lon: -165},
   ]);
@@ -53,7 +53,7 @@ test('points on both sides of longitude 180 are fitted across it', () => {
 
 test('the region contains every point that the projection can show', () => {
   const property = fc.property(buildPointsArbitrary({maxLatitude: 85}), points => {
-    const region = computeMapRegion(points);
+    const region = computeBoundingRegion(points);
     return points.every(point => containsPoint(region, point));
   });
 
@@ -62,7 +62,7 @@ test('the region contains every point that the projection can show', () => {
 
 test('the region is valid for any points, the poles included', () => {
   const property = fc.property(buildPointsArbitrary({maxLatitude: 90}), points => {
-    const {latitude, longitude, latitudeDelta, longitudeDelta} = computeMapRegion(points);
+    const {latitude, longitude, latitudeDelta, longitudeDelta} = computeBoundingRegion(points);
 
     expect(latitudeDelta).toBeGreaterThan(0);
     expect(Math.abs(latitude) + latitudeDelta / 2).toBeLessThan(90);

@@ -1,5 +1,5 @@
 import {getTimeZone} from 'react-native-localize';
-import {getDeviceLanguage} from '../../i18n/language';
+import {getPreferredLanguage} from '../../i18n/language';
 import {selectProfile} from '../profile/profileSlice';
 import {selectPushToken} from '../push/registrationSlice';
 
@@ -24,7 +24,7 @@ export function buildDeviceBody(state, platform) {
     quietEnd,
     ridingStyle,
     timeZone: getIanaTimeZone(),
-    language: getDeviceLanguage(),
+    language: getPreferredLanguage(),
   };
 }
 
