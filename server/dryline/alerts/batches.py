@@ -1,8 +1,9 @@
 """Jobs write a few devices per transaction, so that requests never wait long for the write lock."""
 
 import time
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
+from itertools import islice
 from typing import TypeVar
 
 from sqlalchemy.orm import Session
@@ -15,18 +16,26 @@ LOCK_RELEASE_SECONDS = 0.005
 Item = TypeVar("Item")
 
 
-def split_into_batches(items: Sequence[Item], batch_size: int) -> Iterator[Sequence[Item]]:
+def split_into_batches(items: Iterable[Item], batch_size: int) -> Iterator[list[Item]]:
     # itertools.batched needs Python 3.12.
-    for start_index in range(0, len(items), batch_size):
-        yield items[start_index : start_index + batch_size]
+    iterator = iter(items)
+    while batch := list(islice(iterator, batch_size)):
+        yield batch
 
 
-@contextmanager
-def begin_batch_write(session_factory: SessionFactory) -> Iterator[Session]:
-    """Open a write transaction, and sleep after its commit.
+class BatchWriter:
+    """Opens write transactions that are at least `LOCK_RELEASE_SECONDS` apart.
 
     SQLite's waiting writers poll instead of queueing, so consecutive transactions starve them.
     """
-    with begin_write(session_factory) as session:
-        yield session
-    time.sleep(LOCK_RELEASE_SECONDS)
+
+    def __init__(self, session_factory: SessionFactory) -> None:
+        self._session_factory = session_factory
+        self._next_start_seconds = time.monotonic()
+
+    @contextmanager
+    def begin_transaction(self) -> Iterator[Session]:
+        time.sleep(max(0, self._next_start_seconds - time.monotonic()))
+        with begin_write(self._session_factory) as session:
+            yield session
+        self._next_start_seconds = time.monotonic() + LOCK_RELEASE_SECONDS

@@ -7,27 +7,23 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
+from itertools import chain
 from uuid import uuid4
 
 from sqlalchemy import Insert, bindparam, select, tuple_, update
 from sqlalchemy.dialects.sqlite import insert
 
-from dryline.alerts.batches import DEVICES_PER_TRANSACTION, begin_batch_write, split_into_batches
+from dryline.alerts.batches import DEVICES_PER_TRANSACTION, BatchWriter, split_into_batches
 from dryline.alerts.models import AlertCheck, AlertRecord
-from dryline.alerts.road_scores import (
-    ROAD_KEY_COLUMNS,
-    SCORE_INPUTS,
-    AlertCandidate,
-    RoadKey,
-    score_roads,
-)
+from dryline.alerts.road_scores import SCORE_INPUTS, AlertCandidate, score_roads
 from dryline.alerts.service import IS_PENDING
 from dryline.database import SessionFactory, begin_write
 from dryline.devices.models import Destination, Device
 from dryline.forecasts.hours import MAX_RUN_AGE_HOURS
 from dryline.forecasts.service import ForecastService
 
-DEVICES_PER_QUERY = 2000
+# Small, so that the reads fill the intervals that BatchWriter leaves between transactions.
+DEVICES_PER_QUERY = 100
 KEY_COLUMNS = (AlertRecord.device_id, AlertRecord.destination_id, AlertRecord.ride_date)
 SCORE_COLUMN_NAMES = (
     "score",
@@ -75,6 +71,14 @@ def _build_upsert_statement() -> Insert:
 
 
 UPSERT_ALERT = _build_upsert_statement()
+SELECT_DESTINATIONS = (
+    select(Destination.device_id, Destination.id, Device.alert_threshold, SCORE_INPUTS)
+    .join(Device)
+    .where(Device.id.between(bindparam("first_id"), bindparam("last_id")), Destination.alerts_on)
+)
+SELECT_PENDING_KEYS = select(*KEY_COLUMNS).where(
+    AlertRecord.device_id.between(bindparam("first_id"), bindparam("last_id")), IS_PENDING
+)
 
 
 def has_current_run(forecast_service: ForecastService, now: datetime) -> bool:
@@ -87,60 +91,58 @@ def run_check(
 ) -> CheckSummary:
     """Without a current model run at its start, the check is not recorded, and so stays due."""
     had_current_run = has_current_run(forecast_service, now)
-    days_by_road = score_roads(
+    days_by_inputs = score_roads(
         session_factory=session_factory, forecast_service=forecast_service, now=now
     )
     with session_factory() as session:
         device_ids = session.scalars(select(Device.id).order_by(Device.id)).all()
+    device_changes = chain.from_iterable(
+        _list_device_changes(session_factory, page, days_by_inputs)
+        for page in split_into_batches(device_ids, DEVICES_PER_QUERY)
+    )
+    writer = BatchWriter(session_factory)
     qualifying_day_count = 0
-    for page in split_into_batches(device_ids, DEVICES_PER_QUERY):
-        device_changes = _list_device_changes(session_factory, page, days_by_road)
-        qualifying_day_count += sum(len(changes.alerts) for changes in device_changes)
-        # A transaction holds whole devices, so a concurrent delivery never splits a device's push.
-        for batch in split_into_batches(device_changes, DEVICES_PER_TRANSACTION):
-            _write_changes(session_factory, batch, now)
+    # A transaction holds whole devices, so a concurrent delivery never splits a device's push.
+    for batch in split_into_batches(device_changes, DEVICES_PER_TRANSACTION):
+        _write_changes(writer, batch, now)
+        qualifying_day_count += sum(len(changes.alerts) for changes in batch)
     if had_current_run:
         with begin_write(session_factory) as session:
             session.merge(AlertCheck(started_at=now))
 
-    scored_road_count = sum(1 for days in days_by_road.values() if days)
+    scored_road_count = sum(1 for days in days_by_inputs.values() if days)
     return CheckSummary(
         scored_road_count=scored_road_count,
-        skipped_road_count=len(days_by_road) - scored_road_count,
+        skipped_road_count=len(days_by_inputs) - scored_road_count,
         qualifying_day_count=qualifying_day_count,
     )
 
 
 def _list_device_changes(
     session_factory: SessionFactory,
-    device_ids: Sequence[str],
-    days_by_road: Mapping[RoadKey, list[AlertCandidate]],
+    sorted_device_ids: Sequence[str],
+    days_by_inputs: Mapping[str, list[AlertCandidate]],
 ) -> list[DeviceChanges]:
+    id_range = {"first_id": sorted_device_ids[0], "last_id": sorted_device_ids[-1]}
     with session_factory() as session:
-        destinations = session.execute(
-            select(Destination.device_id, Destination.id, Device.alert_threshold)
-            .add_columns(SCORE_INPUTS, *ROAD_KEY_COLUMNS)
-            .join(Device)
-            .where(Device.id.in_(device_ids), Destination.alerts_on)
-        ).all()
-        pending_rows = session.execute(
-            select(*KEY_COLUMNS).where(AlertRecord.device_id.in_(device_ids), IS_PENDING)
-        )
-        pending_keys = {tuple(row) for row in pending_rows}
+        connection = session.connection()
+        destinations = connection.execute(SELECT_DESTINATIONS, id_range).all()
+        pending_keys = {tuple(row) for row in connection.execute(SELECT_PENDING_KEYS, id_range)}
 
     changes_by_device_id: dict[str, DeviceChanges] = defaultdict(DeviceChanges)
-    for device_id, destination_id, threshold, score_inputs, *road_key in destinations:
-        road_values = {
-            "device_id": device_id,
-            "destination_id": destination_id,
-            "score_inputs": score_inputs,
-        }
-        for day in days_by_road.get(RoadKey._make(road_key), []):
+    for device_id, destination_id, threshold, score_inputs in destinations:
+        for day in days_by_inputs.get(score_inputs, []):
             key = (device_id, destination_id, day.ride_date)
             is_pending = key in pending_keys
             # Today raises no alert, but one that is still pending takes today's new score.
             if day.score >= threshold and (is_pending or not day.is_today):
-                alert = {"id": str(uuid4()), **road_values, **day._asdict()}
+                alert = {
+                    "id": str(uuid4()),
+                    "device_id": device_id,
+                    "destination_id": destination_id,
+                    "score_inputs": score_inputs,
+                    **day._asdict(),
+                }
                 changes_by_device_id[device_id].alerts.append(alert)
             elif is_pending:
                 changes_by_device_id[device_id].cancelled_keys.append(key)
@@ -148,11 +150,11 @@ def _list_device_changes(
 
 
 def _write_changes(
-    session_factory: SessionFactory, device_changes: Sequence[DeviceChanges], now: datetime
+    writer: BatchWriter, device_changes: Sequence[DeviceChanges], now: datetime
 ) -> None:
     alerts = [alert for changes in device_changes for alert in changes.alerts]
     cancelled_keys = [key for changes in device_changes for key in changes.cancelled_keys]
-    with begin_batch_write(session_factory) as session:
+    with writer.begin_transaction() as session:
         if alerts:
             session.connection().execute(UPSERT_ALERT, alerts)
         if cancelled_keys:

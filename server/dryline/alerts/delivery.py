@@ -16,7 +16,7 @@ from zoneinfo import ZoneInfoNotFoundError
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session, joinedload
 
-from dryline.alerts.batches import DEVICES_PER_TRANSACTION, begin_batch_write, split_into_batches
+from dryline.alerts.batches import DEVICES_PER_TRANSACTION, BatchWriter, split_into_batches
 from dryline.alerts.clock import start_clock
 from dryline.alerts.models import AlertRecord
 from dryline.alerts.push import PushMessage, PushOutcome, PushSender
@@ -76,14 +76,15 @@ def deliver_alerts(
     with session_factory() as session:
         due_device_ids = select(AlertRecord.device_id).where(_is_due(now))
         device_ids = _list_reachable_device_ids(session, Device.id.in_(due_device_ids), now)
+    writer = BatchWriter(session_factory)
     for batch in split_into_batches(device_ids, DEVICES_PER_TRANSACTION):
         if stop_event and stop_event.is_set():
             break
         batch_time = get_current_time()
-        pushes = _lease_pushes(session_factory, batch, batch_time)
+        pushes = _lease_pushes(writer, batch, batch_time)
         if pushes:
             outcomes = _send_pushes(push_sender, pushes)
-            _record_outcomes(session_factory, pushes, outcomes, batch_time)
+            _record_outcomes(writer, pushes, outcomes, batch_time)
             outcome_counts.update(outcomes.values())
     return outcome_counts
 
@@ -112,9 +113,9 @@ def _list_reachable_device_ids(
 
 
 def _lease_pushes(
-    session_factory: SessionFactory, device_ids: Sequence[str], now: datetime
+    writer: BatchWriter, device_ids: Sequence[str], now: datetime
 ) -> list[DevicePush]:
-    with begin_batch_write(session_factory) as session:
+    with writer.begin_transaction() as session:
         reachable_ids = _list_reachable_device_ids(session, Device.id.in_(device_ids), now)
         is_in_batch = (
             AlertRecord.device_id.in_(reachable_ids) & _is_due(now) & MATCHES_CURRENT_SETTINGS
@@ -181,7 +182,7 @@ def _send_pushes(push_sender: PushSender, pushes: Sequence[DevicePush]) -> dict[
 
 
 def _record_outcomes(
-    session_factory: SessionFactory,
+    writer: BatchWriter,
     pushes: Sequence[DevicePush],
     outcomes: Mapping[str, PushOutcome],
     now: datetime,
@@ -190,7 +191,7 @@ def _record_outcomes(
     for push in pushes:
         pushes_by_outcome[outcomes[push.message.id]].append(push)
 
-    with begin_batch_write(session_factory) as session:
+    with writer.begin_transaction() as session:
         for outcome, outcome_pushes in pushes_by_outcome.items():
             device_ids = [push.device_id for push in outcome_pushes]
             alert_ids = [alert_id for push in outcome_pushes for alert_id in push.alert_ids]

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from dryline.alerts.batches import DEVICES_PER_TRANSACTION, begin_batch_write, split_into_batches
+from dryline.alerts.batches import DEVICES_PER_TRANSACTION, BatchWriter, split_into_batches
 from dryline.alerts.models import AlertCheck, AlertRecord
 from dryline.database import SessionFactory, begin_write
 from dryline.devices.models import Device
@@ -52,8 +52,9 @@ def _delete_in_batches(
     """Delete the rows that match `condition` from the table of `device_id_column`."""
     with session_factory() as session:
         device_ids = session.scalars(select(device_id_column).where(condition).distinct()).all()
+    writer = BatchWriter(session_factory)
     for batch in split_into_batches(device_ids, DEVICES_PER_TRANSACTION):
-        with begin_batch_write(session_factory) as session:
+        with writer.begin_transaction() as session:
             session.execute(
                 delete(device_id_column.class_).where(device_id_column.in_(batch), condition)
             )

@@ -53,7 +53,7 @@ class ForecastResponseCache:
     ) -> _CacheEntry:
         forecast = self._service.load_forecast(lat=lat, lon=lon, elevation_m=elevation_m, now=now)
         return _CacheEntry(
-            gzipped_body=gzip.compress(to_json(forecast.rows), GZIP_LEVEL),
+            gzipped_body=gzip.compress(to_json(forecast.list_json_rows()), GZIP_LEVEL),
             revision=revision,
             created_at=now,
             expires_at=forecast.expires_at,

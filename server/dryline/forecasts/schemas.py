@@ -1,7 +1,8 @@
+from dataclasses import dataclass
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import AwareDatetime, Field, PlainSerializer, WithJsonSchema
+from pydantic import AwareDatetime, Field, PlainSerializer, WithJsonSchema, with_config
 
 from dryline.schemas import ApiModel, ElevationM, Latitude, Longitude
 
@@ -27,16 +28,23 @@ class Hazard(StrEnum):
     HIGH_TEMPERATURE = "highTemperature"
 
 
-class HourWeather(ApiModel):
+# Not a pydantic model: an alert check builds over a million, from values that need no validation.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class HourWeather:
     """The weather of the hour that starts at `time`."""
 
-    time: LocalTime = Field(description="Local time at the point, with the UTC offset in force")
+    time: Annotated[
+        LocalTime, Field(description="Local time at the point, with the UTC offset in force")
+    ]
     temp_c: float
     wind_kph: float
-    gust_kph: float = Field(description="Never below windKph")
-    wind_deg: int = Field(description="Direction that the wind comes from, 0 to 359")
-    precip_mm: float = Field(description="Total of the hour")
-    chance_rain: int = Field(description="Uncalibrated estimate in percent")
+    gust_kph: Annotated[float, Field(description="Never below windKph")]
+    wind_deg: Annotated[int, Field(description="Direction that the wind comes from, 0 to 359")]
+    precip_mm: Annotated[float, Field(description="Total of the hour")]
+    chance_rain: Annotated[int, Field(description="Uncalibrated estimate in percent")]
     cloud_pct: int
-    is_day: bool = Field(description="Whether the sun is above the horizon at the hour's midpoint")
+    is_day: Annotated[
+        bool, Field(description="Whether the sun is above the horizon at the hour's midpoint")
+    ]
     hazards: list[Hazard]

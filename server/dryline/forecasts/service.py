@@ -4,31 +4,42 @@ from collections.abc import Hashable
 from dataclasses import dataclass
 from datetime import datetime
 from itertools import compress
+from typing import Any
 
 import numpy as np
 from numpy.typing import NDArray
-from pydantic import TypeAdapter
 
 from dryline.forecasts.hazards import derive_hazards
-from dryline.forecasts.hours import FORECAST_DAY_COUNT, build_forecast_period
+from dryline.forecasts.hours import FORECAST_DAY_COUNT, ForecastPeriod, build_forecast_period
 from dryline.forecasts.schemas import HourWeather
 from dryline.forecasts.store import ForecastQuery, ForecastStore
 from dryline.geocoding.place_index import PlaceIndex
 
 LAPSE_RATE_C_PER_M = 6.5 / 1000
 
-HOUR_LIST_ADAPTER = TypeAdapter(list[HourWeather])
-
 
 @dataclass(frozen=True)
 class Forecast:
-    """`rows` hold until `expires_at`, unless the store's revision changes first.
+    """A point's weather, valid until `expires_at` unless the store's revision changes first.
 
-    A row is the JSON form of a HourWeather, so that the route encodes it without building a model.
+    `columns` has the fields of HourWeather after `time`, in order and by JSON name. Like
+    `is_known`, each has one value for each hour of `period`.
     """
 
-    rows: list[dict[str, object]]
+    period: ForecastPeriod
+    columns: dict[str, list[Any]]
+    is_known: list[bool]
     expires_at: datetime
+
+    def list_hours(self) -> list[HourWeather]:
+        hours = map(HourWeather, self.period.local_times, *self.columns.values())
+        return list(compress(hours, self.is_known))
+
+    def list_json_rows(self) -> list[dict[str, object]]:
+        """Return the JSON form of `list_hours`, without the cost of serializing each hour."""
+        columns = {"time": self.period.iso_local_times, **self.columns}
+        known_rows = compress(zip(*columns.values(), strict=True), self.is_known)
+        return [dict(zip(columns, row, strict=True)) for row in known_rows]
 
 
 class ForecastService:
@@ -45,7 +56,7 @@ class ForecastService:
         now: datetime,
         day_count: int = FORECAST_DAY_COUNT,
     ) -> Forecast:
-        """Return the known hours from 48 hours before local midnight through day `day_count`.
+        """Return the weather from 48 hours before local midnight through day `day_count`.
 
         Raises PointNotCoveredError or ForecastStaleError.
         """
@@ -54,7 +65,9 @@ class ForecastService:
         query = ForecastQuery(lat=lat, lon=lon, elevation_m=elevation_m, period=period, now=now)
         series = self._store.load_series(query)
         return Forecast(
-            rows=_build_rows(series.records, query),
+            period=period,
+            columns=_build_columns(series.records, elevation_m),
+            is_known=series.records["is_known"].tolist(),
             expires_at=min(series.expires_at, period.next_midnight),
         )
 
@@ -67,11 +80,11 @@ class ForecastService:
         now: datetime,
         day_count: int = FORECAST_DAY_COUNT,
     ) -> list[HourWeather]:
-        """Return the rows of `load_forecast` as models."""
+        """Return the known hours of `load_forecast`."""
         forecast = self.load_forecast(
             lat=lat, lon=lon, elevation_m=elevation_m, now=now, day_count=day_count
         )
-        return HOUR_LIST_ADAPTER.validate_python(forecast.rows)
+        return forecast.list_hours()
 
     def get_revision(self) -> Hashable:
         return self._store.get_revision()
@@ -80,13 +93,12 @@ class ForecastService:
         return self._store.get_latest_run_time()
 
 
-def _build_rows(records: NDArray[np.void], query: ForecastQuery) -> list[dict[str, object]]:
+def _build_columns(records: NDArray[np.void], elevation_m: float | None) -> dict[str, list[Any]]:
     # Hazards come from the rounded values, so that a row never contradicts its own hazards.
-    temp_c = _round_temperature(_correct_temperature(records, query.elevation_m))
+    temp_c = _round_temperature(_correct_temperature(records, elevation_m))
     gust_kph = np.maximum(records["gust_kph"], records["wind_kph"]).round(1)
     precip_mm = np.where(records["is_known"], records["precip_mm"], 0).round(2)
-    columns = {
-        "time": query.period.iso_local_times,
+    return {
         "tempC": temp_c.tolist(),
         "windKph": records["wind_kph"].round(1).tolist(),
         "gustKph": gust_kph.tolist(),
@@ -97,8 +109,6 @@ def _build_rows(records: NDArray[np.void], query: ForecastQuery) -> list[dict[st
         "isDay": records["is_day"].tolist(),
         "hazards": derive_hazards(temp_c=temp_c, gust_kph=gust_kph, precip_mm=precip_mm),
     }
-    known_rows = compress(zip(*columns.values(), strict=True), records["is_known"])
-    return [dict(zip(columns, row, strict=True)) for row in known_rows]
 
 
 def _correct_temperature(

@@ -1,23 +1,25 @@
-"""The entries of parameters.json that the server uses. `npm run codegen` copies it to the app."""
+"""The entries of parameters.json that the server uses. `npm run codegen` copies it to the app.
 
+They are dataclasses because reading a pydantic model's attribute is several times slower.
+"""
+
+from dataclasses import dataclass
 from pathlib import Path
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import TypeAdapter, with_config
 from pydantic.alias_generators import to_camel
 
 from dryline.schemas import RidingStyle
 
 
-class ParameterGroup(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, frozen=True)
-
-
-class RidingHours(ParameterGroup):
+@dataclass(frozen=True)
+class RidingHours:
     first: int
     last: int
 
 
-class StyleParameters(ParameterGroup):
+@dataclass(frozen=True)
+class StyleParameters:
     rain_points_per_mm: float
     wetness_points_per_mm: float
     ideal_min_c: float
@@ -26,35 +28,42 @@ class StyleParameters(ParameterGroup):
     points_per_cloud_pct: float
 
 
-class RainParameters(ParameterGroup):
+@dataclass(frozen=True)
+class RainParameters:
     points_per_chance_pct: float
 
 
-class WetnessParameters(ParameterGroup):
+@dataclass(frozen=True)
+class WetnessParameters:
     hour_count: int
     decay_per_hour: float
     shaded_factor: float
 
 
-class GustParameters(ParameterGroup):
+@dataclass(frozen=True)
+class GustParameters:
     threshold_kph: float
     points_per_kph: float
 
 
-class CrosswindParameters(ParameterGroup):
+@dataclass(frozen=True)
+class CrosswindParameters:
     no_bearing_factor: float
     threshold_kph: float
     points_per_kph: float
 
 
-class TemperatureParameters(ParameterGroup):
+@dataclass(frozen=True)
+class TemperatureParameters:
     points_per_degree: float
     cold_below_c: float
     cold_points: float
     hot_above_c: float
 
 
-class ScoringParameters(ParameterGroup):
+@with_config(alias_generator=to_camel)
+@dataclass(frozen=True)
+class ScoringParameters:
     max_score: int
     tolerance: float
     riding_hours: RidingHours
@@ -67,4 +76,6 @@ class ScoringParameters(ParameterGroup):
     temperature: TemperatureParameters
 
 
-PARAMETERS = ScoringParameters.model_validate_json(Path(__file__).with_suffix(".json").read_bytes())
+PARAMETERS = TypeAdapter(ScoringParameters).validate_json(
+    Path(__file__).with_suffix(".json").read_bytes()
+)

@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
-from typing import NamedTuple
 
 import numpy as np
 
@@ -14,9 +13,11 @@ from dryline.scoring.parameters import PARAMETERS
 
 ONE_HOUR = timedelta(hours=1)
 ONE_DAY = timedelta(days=1)
+RIDING_HOURS = range(PARAMETERS.riding_hours.first, PARAMETERS.riding_hours.last + 1)
 
 
-class RidingHour(NamedTuple):
+@dataclass(slots=True)
+class RidingHour:
     weather: HourWeather
     epoch_hour: int
     unshaded_wetness_mm: float
@@ -41,10 +42,10 @@ def list_riding_days(
     epoch_hours = [to_epoch_hour(weather.time) for weather in forecast]
     wetness_mm = _compute_wetness_mm(forecast, epoch_hours)
     hours_by_date = defaultdict(list)
-    for hour in map(RidingHour, forecast, epoch_hours, wetness_mm):
-        local_time = hour.weather.time
-        if PARAMETERS.riding_hours.first <= local_time.hour <= PARAMETERS.riding_hours.last:
-            hours_by_date[local_time.date()].append(hour)
+    for index, weather in enumerate(forecast):
+        if weather.time.hour in RIDING_HOURS:
+            hour = RidingHour(weather, epoch_hours[index], wetness_mm[index])
+            hours_by_date[weather.time.date()].append(hour)
 
     today = _get_local_date(forecast, now)
     days = []

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
 
@@ -16,7 +17,8 @@ class DayScore(NamedTuple):
     window_end: datetime
 
 
-class Window(NamedTuple):
+@dataclass(slots=True)
+class Window:
     start: datetime
     mean_score: float
 

@@ -1,9 +1,12 @@
 """Devices, forecasts and a runner for the alert jobs."""
 
+from contextlib import contextmanager
 from datetime import datetime, time, timedelta
 from types import SimpleNamespace
+from unittest.mock import patch
 
 from dev.device_client import DESTINATION_ID, DEVICE_ID, PUSH_TOKEN
+from dryline.alerts.batches import BatchWriter
 from dryline.alerts.check import run_check
 from dryline.alerts.delivery import deliver_alerts
 from dryline.alerts.jobs import run_alert_job
@@ -52,6 +55,19 @@ def build_devices(device_count):
         build_device(id=f"device-{index:04}", push_token=f"token-{index:04}")
         for index in range(device_count)
     ]
+
+
+@contextmanager
+def run_before_each_batch(callback):
+    """Call `callback()` between a job's read and the transaction that writes its result."""
+
+    def begin_after_callback(writer):
+        callback()
+        return begin_transaction(writer)
+
+    begin_transaction = BatchWriter.begin_transaction
+    with patch.object(BatchWriter, "begin_transaction", begin_after_callback):
+        yield
 
 
 class StubForecastService:

@@ -1,12 +1,11 @@
 """Edits that a rider makes between a check and the delivery of its alert."""
 
-from unittest.mock import patch
-
 import pytest
 from sqlalchemy import update
 
 from dryline.database import begin_write
 from dryline.devices.models import Destination, Device
+from tests.alerts.builders import run_before_each_batch
 
 for_each_score_input = pytest.mark.parametrize(
     "statement",
@@ -43,12 +42,10 @@ def test_score_from_before_an_edit_is_not_sent(runner, push_sender, execute_stat
 def test_score_of_a_check_that_overlaps_an_edit_is_not_sent(
     runner, push_sender, execute_statement, statement
 ):
-    def edit_then_begin_write(session_factory):
-        execute_statement(statement)
-        return begin_write(session_factory)
+    with run_before_each_batch(lambda: execute_statement(statement)):
+        runner.run_check()
 
-    with patch("dryline.alerts.check.begin_batch_write", edit_then_begin_write):
-        runner.run_job()
+    runner.run_delivery()
 
     assert push_sender.messages == []
 

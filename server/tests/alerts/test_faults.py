@@ -17,8 +17,14 @@ from dryline.alerts.batches import DEVICES_PER_TRANSACTION
 from dryline.alerts.delivery import LEASE_DURATION
 from dryline.alerts.models import AlertCheck, AlertRecord
 from dryline.alerts.push import PushOutcome
-from dryline.database import begin_write
-from tests.alerts.builders import NOW, SATURDAY, build_destination, build_device, build_devices
+from tests.alerts.builders import (
+    NOW,
+    SATURDAY,
+    build_destination,
+    build_device,
+    build_devices,
+    run_before_each_batch,
+)
 
 JOB_COMMAND = [sys.executable, "-m", "dryline", "run-alert-job"]
 PROCESS_TIMEOUT_SECONDS = 60
@@ -142,12 +148,11 @@ def test_delivery_that_fails_on_a_full_disk_is_repeated_with_one_push_id(
 
 @pytest.mark.parametrize("is_deleted", [True, False], ids=["deleted", "switched off"])
 def test_destination_removed_between_read_and_write_raises_no_alert(runner, load_rows, is_deleted):
-    def remove_then_begin_write(session_factory):
-        destinations = [] if is_deleted else [build_destination(alerts_on=False)]
-        runner.save_devices(build_device(destinations=destinations))
-        return begin_write(session_factory)
+    edited_device = build_device(
+        destinations=[] if is_deleted else [build_destination(alerts_on=False)]
+    )
 
-    with patch("dryline.alerts.check.begin_batch_write", remove_then_begin_write):
+    with run_before_each_batch(lambda: runner.save_devices(edited_device)):
         runner.run_check()
 
     assert load_rows(AlertRecord) == []

@@ -1,5 +1,6 @@
 import sqlite3
 from contextlib import closing
+from dataclasses import astuple
 from pathlib import Path
 
 import pytest
@@ -23,7 +24,7 @@ class TestSampleDatabase:
     def test_format_version_1_is_readable(self, load_hours):
         hours = load_hours(elevation_m=3000)
 
-        assert [tuple(hour.model_dump(mode="json").values()) for hour in hours] == [
+        assert [(hour.time.isoformat(), *astuple(hour)[1:]) for hour in hours] == [
             ("2026-07-01T02:00:00+02:00", -9.5, 18, 36, 143, 0.1, 50, 40, False, []),
             ("2026-07-01T03:00:00+02:00", 5.5, 36, 72, 323, 1.5, 50, 95, False, ["strongGusts"]),
         ]

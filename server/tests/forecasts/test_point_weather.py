@@ -8,7 +8,8 @@ from dryline.errors import PointNotCoveredError
 from dryline.forecasts.grid import Bounds
 from dryline.forecasts.schemas import Hazard
 from tests.eccodes import requires_eccodes
-from tests.forecasts.builders import build_values, get_time, to_kelvin
+from tests.forecasts.builders import CENTER, RUN_TIME, build_values, get_time, to_kelvin
+from tests.scoring.builders import HOUR_ADAPTER
 
 pytestmark = requires_eccodes
 
@@ -125,3 +126,12 @@ class TestMissingValues:
         import_run(cloud=[build_values({(2, 2): 30}, default=nan), 0])
 
         assert load_values("cloud_pct") == [30]
+
+
+def test_route_and_alert_check_get_the_same_hours(import_run, forecast_service):
+    import_run(wind_u=[-5, -5], gust=[20, 20], precipitation=[0, 0.25], cloud=[30, 30])
+
+    forecast = forecast_service.load_forecast(**CENTER, elevation_m=None, now=RUN_TIME)
+
+    expected_rows = [HOUR_ADAPTER.dump_python(hour, mode="json") for hour in forecast.list_hours()]
+    assert forecast.list_json_rows() == expected_rows

@@ -1,9 +1,13 @@
 """Builds the forecast rows that the score reads."""
 
+from pydantic import TypeAdapter
+
 from dryline.forecasts.hours import build_forecast_period
 from dryline.forecasts.schemas import HourWeather
 from dryline.scoring.riding_days import list_riding_days
 from dryline.time_zones import load_time_zone
+
+HOUR_ADAPTER = TypeAdapter(HourWeather)
 
 # Scores 100 in both riding styles.
 IDEAL_WEATHER = {
@@ -28,7 +32,7 @@ def build_hours(
     time_zone = load_time_zone(time_zone_name)
     period = build_forecast_period(now.astimezone(time_zone).date(), time_zone, day_count)
     return [
-        HourWeather.model_validate(
+        HOUR_ADAPTER.validate_python(
             {"time": local_time, "isDay": 6 <= local_time.hour < 21} | IDEAL_WEATHER | overrides
         )
         for local_time in period.local_times

@@ -14,6 +14,7 @@ from dryline.scoring.hour_score import ScoreOptions
 from dryline.scoring.riding_days import list_riding_days
 from dryline.scoring.service import score_day
 from dryline.time_zones import load_time_zone
+from tests.scoring.builders import HOUR_ADAPTER
 
 DAY_COUNT = 10
 ROW_COUNT = (2 + DAY_COUNT) * 24
@@ -69,7 +70,7 @@ def generate_case(random):
     )
     days = list_riding_days(hours, now=now, day_count=DAY_COUNT)
     return {
-        "hours": hours,
+        "hours": [HOUR_ADAPTER.dump_python(hour, mode="json") for hour in hours],
         "options": {
             "ridingStyle": options.riding_style,
             "bearingDeg": options.bearing_deg,
