@@ -1,21 +1,11 @@
-from uuid import uuid4
-
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import event
 
 from dev.device_client import DeviceClient
 from dryline.devices.models import Destination, Device
+from tests.full_disk import simulate_full_disk
 
 MULTI_PAGE_PUSH_TOKEN = "x" * 4096
-
-
-def limit_database_pages(app, page_count):
-    """Past `page_count`, SQLite fails with SQLITE_FULL, as it does on a full disk."""
-
-    @event.listens_for(app.state.session_factory, "after_begin")
-    def apply_limit(_session, _transaction, connection):
-        connection.exec_driver_sql(f"PRAGMA max_page_count = {page_count}").close()
 
 
 @pytest.mark.parametrize(
@@ -60,23 +50,21 @@ def test_unexpected_exception_does_not_reach_the_response(app):
     assert "secret" not in response.text
 
 
-def test_full_disk_is_reported_and_loses_nothing(app, client, device, load_rows):
-    device.put_destination(uuid4())
-    limit_database_pages(app, 1)
+class TestWriteOnAFullDisk:
+    @pytest.fixture(autouse=True)
+    def response(self, app, client, device):
+        device.put_destination()
+        with simulate_full_disk(app.state.session_factory):
+            return DeviceClient(client).register(pushToken=MULTI_PAGE_PUSH_TOKEN)
 
-    response = DeviceClient(client).register(pushToken=MULTI_PAGE_PUSH_TOKEN)
+    def test_gives_503(self, response):
+        assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
 
-    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
-    assert (len(load_rows(Device)), len(load_rows(Destination))) == (1, 1)
+    def test_leaves_the_stored_rows_unchanged(self, load_rows):
+        assert (len(load_rows(Device)), len(load_rows(Destination))) == (1, 1)
 
-
-def test_writes_resume_once_the_disk_has_space(app, device):
-    limit_database_pages(app, 1)
-    device.register(pushToken=MULTI_PAGE_PUSH_TOKEN)
-
-    limit_database_pages(app, 1000)
-
-    assert device.register(pushToken=MULTI_PAGE_PUSH_TOKEN).status_code == 200
+    def test_succeeds_once_the_disk_has_space(self, client):
+        assert DeviceClient(client).register(pushToken=MULTI_PAGE_PUSH_TOKEN).status_code == 201
 
 
 def test_openapi_describes_every_error_with_the_error_body(app):

@@ -101,6 +101,14 @@ def test_incomplete_forecast_raises_no_alert(runner, load_rows, get_weather):
     assert load_rows(AlertRecord) == []
 
 
+def test_polar_night_raises_no_alert(runner, load_rows):
+    runner.forecast.get_weather = lambda local_time: {"isDay": False}
+
+    runner.run_check()
+
+    assert load_rows(AlertRecord) == []
+
+
 @pytest.mark.parametrize("error", [PointNotCoveredError, ForecastStaleError, ValueError])
 def test_point_without_a_forecast_is_the_only_one_skipped(runner, load_rows, error):
     destinations = [build_destination(id="failing", lat=1), build_destination(id="valid")]

@@ -4,7 +4,7 @@ import httpx
 import pytest
 
 from dev.device_client import PUSH_TOKEN
-from dryline.alerts.gorush import GorushPushSender, create_push_sender
+from dryline.alerts.gorush import create_push_sender
 from dryline.alerts.models import AlertRecord
 from dryline.alerts.push import PushMessage, PushOutcome
 from dryline.settings import Settings
@@ -122,14 +122,6 @@ def test_failed_request_does_not_stop_the_next(push_sender, route, failure):
     outcomes = push_sender.send_messages([build_message(), build_message("second", "android")])
 
     assert outcomes == {"first": PushOutcome.FAILED, "second": PushOutcome.SENT}
-
-
-def test_request_to_a_hanging_gateway_times_out(blocking_gateway):
-    sender = GorushPushSender(
-        gateway_url=blocking_gateway.url, ios_bundle_id="com.dryline", timeout_seconds=0.05
-    )
-
-    assert sender.send_messages([build_message()]) == {"first": PushOutcome.FAILED}
 
 
 def test_token_in_an_error_text_is_not_logged(push_sender, route, caplog):

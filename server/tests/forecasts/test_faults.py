@@ -63,6 +63,11 @@ def test_killed_import_leaves_the_store_unchanged(load_values):
 
 
 @pytest.mark.usefixtures("killed_import")
+def test_killed_import_leaves_no_temporary_file(settings):
+    assert [path for path in settings.data_directory.iterdir() if ".sqlite3" not in path.name] == []
+
+
+@pytest.mark.usefixtures("killed_import")
 def test_import_succeeds_after_a_killed_one(import_files, new_run_path, load_hours):
     import_files(new_run_path)
 

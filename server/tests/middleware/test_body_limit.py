@@ -1,8 +1,11 @@
+import asyncio
 import json
+from unittest.mock import AsyncMock
 
 import pytest
 
 from dev.device_client import build_device_body
+from dryline.middleware.body_limit import BodyLimitMiddleware
 
 
 def build_padded_body(byte_count):
@@ -25,3 +28,13 @@ def test_body_over_the_limit_is_rejected(device, is_chunked):
         "message": "The request body must be at most 16384 bytes.",
         "field": None,
     }
+
+
+def test_excessive_content_length_is_rejected_before_the_body_is_read():
+    scope = {"type": "http", "headers": [(b"content-length", b"1000000000")]}
+    app, receive, send = AsyncMock(), AsyncMock(), AsyncMock()
+
+    asyncio.run(BodyLimitMiddleware(app)(scope, receive, send))
+
+    assert send.await_args_list[0].args[0]["status"] == 413
+    receive.assert_not_awaited()
