@@ -5,7 +5,7 @@ import {ServiceError} from '../ServiceError';
 // On iOS this includes the time for which the permission dialog is open.
 const TIMEOUT_MS = 20 * 1000;
 const MAX_POSITION_AGE_MS = 10 * 60 * 1000;
-const SERVICE_CODES_BY_GEOLOCATION_CODE = {1: 'denied', 2: 'unavailable', 3: 'timeout'};
+const SERVICE_CODES_BY_GEOLOCATION_CODE = {1: 'denied', 3: 'timeout'};
 
 /** Requests permission if necessary and resolves with the approximate position. */
 export async function getCurrentPosition() {
@@ -42,7 +42,7 @@ function requestPosition() {
     Geolocation.getCurrentPosition(
       resolve,
       ({code, message}) =>
-        reject(new ServiceError(SERVICE_CODES_BY_GEOLOCATION_CODE[code], message)),
+        reject(new ServiceError(SERVICE_CODES_BY_GEOLOCATION_CODE[code] ?? 'unavailable', message)),
       {enableHighAccuracy: false, maximumAge: MAX_POSITION_AGE_MS, timeout: TIMEOUT_MS},
     );
   }).finally(() => clearTimeout(timeoutId));

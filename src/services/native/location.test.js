@@ -54,6 +54,7 @@ test.each([
   [1, 'denied'],
   [2, 'unavailable'],
   [3, 'timeout'],
+  [4, 'unavailable'],
 ])('geolocation error %i rejects as %s', async (geolocationCode, expectedCode) => {
   geolocationModule.getCurrentPosition.mockImplementation((_options, _onSuccess, onError) =>
     onError({code: geolocationCode, message: 'No position.'}),
