@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
+import {describeScoreAndBand} from '../i18n/descriptions';
 import {useTheme} from '../theme';
 import {AppText} from './AppText';
 import {useBandColors} from './useBandColors';
@@ -20,8 +21,7 @@ export function ScoreGauge({day, isStale, isLarge = false, ...viewProps}) {
   const center = diameter / 2;
   const ring = {cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none'};
   const circumference = 2 * Math.PI * ring.r;
-  const label =
-    score === null ? t('day.noScore') : t('day.scoreLabel', {score, band: t(`bands.${band}`)});
+  const label = score === null ? t('day.noScore') : describeScoreAndBand(day, {t});
 
   return (
     <View

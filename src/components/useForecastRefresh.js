@@ -5,7 +5,7 @@ import {refreshForecasts} from '../store';
 
 /**
  * Refreshes outdated forecasts whenever the screen gains focus: that of `destinationId`, or all
- * when it is omitted. `forceRefresh` is for pull to refresh and retry buttons.
+ * when it is omitted. `forceRefresh` is for pull to refresh.
  */
 export function useForecastRefresh(destinationId) {
   const dispatch = useDispatch();

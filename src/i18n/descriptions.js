@@ -41,6 +41,11 @@ export function describeCaveats(day, {t}) {
   ].filter(Boolean);
 }
 
+/** Returns "Score 82 of 100, Good". */
+export function describeScoreAndBand({score, band}, {t}) {
+  return t('day.scoreLabel', {score, band: t(`bands.${band}`)});
+}
+
 /** Returns the screen reader text of a day's score, locked and unscored days included. */
 export function describeScore(day, {t}) {
   if (day.isLocked) {
@@ -49,6 +54,6 @@ export function describeScore(day, {t}) {
   const score =
     day.score === null
       ? t(`day.unscored.${day.unscoredReason}.title`)
-      : t('day.scoreLabel', {score: day.score, band: t(`bands.${day.band}`)});
+      : describeScoreAndBand(day, {t});
   return joinLabelParts([score, ...describeHazards(day, {t}), ...describeCaveats(day, {t})]);
 }

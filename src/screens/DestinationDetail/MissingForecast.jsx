@@ -13,8 +13,7 @@ export function MissingForecast({destinationId}) {
   const dispatch = useDispatch();
   const status = useSelector(state => selectForecastStatus(state, destinationId));
 
-  const handleRetry = () =>
-    dispatch(refreshForecasts({destinationIds: [destinationId], isForced: true}));
+  const handleRetry = () => dispatch(refreshForecasts({destinationIds: [destinationId]}));
 
   return (
     <Card>

@@ -1,5 +1,10 @@
 import {findRoad} from '../../catalog';
-import {describeCaveats, describeHazard, joinDetails} from '../../i18n/descriptions';
+import {
+  describeCaveats,
+  describeHazard,
+  describeScoreAndBand,
+  joinDetails,
+} from '../../i18n/descriptions';
 import {isWindowRecommended} from '../../store';
 
 // Lower catalogue roads include coasts and gorges, of which "at the top" would be untrue.
@@ -62,10 +67,7 @@ export function buildShareText({destination, day}, localization) {
   const {t, formatter} = localization;
   return [
     joinDetails([destination.name, formatter.formatDate(day.date, 'longDate')]),
-    joinDetails([
-      t('day.scoreLabel', {score: day.score, band: t(`bands.${day.band}`)}),
-      ...describeCaveats(day, localization),
-    ]),
+    joinDetails([describeScoreAndBand(day, localization), ...describeCaveats(day, localization)]),
     describeWindow(day, localization),
     describeReason({destination, day}, localization),
     ...describeWarnings({destination, day}, localization),

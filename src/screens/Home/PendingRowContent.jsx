@@ -18,8 +18,7 @@ export function PendingRowContent({destination, onPress}) {
   const status = useSelector(state => selectForecastStatus(state, destination.id));
   const statusText = t(`forecast.${status}`);
 
-  const handleRetry = () =>
-    dispatch(refreshForecasts({destinationIds: [destination.id], isForced: true}));
+  const handleRetry = () => dispatch(refreshForecasts({destinationIds: [destination.id]}));
 
   return (
     <View style={styles.container}>

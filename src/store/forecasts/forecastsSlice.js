@@ -37,7 +37,7 @@ export const {forecastsRequested, forecastReceived, forecastFailed} = forecastsS
 
 export const selectForecastCache = state => state.forecasts.cache;
 export const selectForecast = (state, id) => state.forecasts.cache[id];
-export const selectFetchedAtMs = (state, id) => selectForecast(state, id)?.fetchedAtMs ?? null;
+const selectFetchedAtMs = (state, id) => selectForecast(state, id)?.fetchedAtMs ?? null;
 
 /** @returns {'ready' | 'loading' | 'failed' | 'notCovered'} */
 export const selectForecastStatus = (state, id) =>

@@ -9,8 +9,8 @@ import {
 } from './forecastsSlice';
 
 const REFRESH_AGE_MS = 60 * 60 * 1000;
-// The phone opens only a few connections to one host, and a request that waits for one of them
-// is already running down its timeout.
+// The phone opens only a few connections to one host, and the wait for one of them counts
+// towards a request's timeout.
 const WORKER_COUNT = 4;
 
 function isRefreshDue(state, id, nowMs) {
@@ -38,7 +38,10 @@ async function fetchResultAction(api, destination) {
 function fetchForecast(id) {
   return async (dispatch, getState, {api}) => {
     const destination = selectDestination(getState(), id);
-    const resultAction = destination && (await fetchResultAction(api, destination));
+    if (!destination) {
+      return {hasFailed: false};
+    }
+    const resultAction = await fetchResultAction(api, destination);
     if (selectDestination(getState(), id)) {
       dispatch(resultAction);
     }
@@ -93,7 +96,10 @@ export function refreshForecasts({destinationIds, isForced = false} = {}) {
   };
 }
 
-/** Also repeats the running requests that go on to fail, as they may on a previous connection. */
+/**
+ * Refreshes the due forecasts, then repeats each request that was already running and has failed:
+ * it may have been sent on the previous connection.
+ */
 export function retryForecasts() {
   return async (dispatch, _getState, {tasks}) => {
     const runningIds = [...tasks.forecastRequestsById.keys()];

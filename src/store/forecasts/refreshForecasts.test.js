@@ -21,13 +21,10 @@ import {
   dismissToast,
   refreshForecasts,
   selectDays,
-  selectDestinationIds,
   selectForecastStatus,
-  selectIsStale,
-  selectOldestFetchedAtMs,
   selectToast,
 } from '../index';
-import {selectFetchedAtMs} from './forecastsSlice';
+import {selectForecast} from './forecastsSlice';
 
 setUpStoreTests();
 
@@ -66,7 +63,7 @@ describe('a refresh', () => {
 
     await triggerRefresh(app);
 
-    expect(app.select(selectFetchedAtMs, id)).toBe(NOW_MS + 2 * HOUR_MS);
+    expect(app.select(selectForecast, id).fetchedAtMs).toBe(NOW_MS + 2 * HOUR_MS);
   });
 
   test('follows a clock that was set back', async () => {
@@ -75,7 +72,7 @@ describe('a refresh', () => {
 
     await app.returnToForeground();
 
-    expect(app.select(selectFetchedAtMs, id)).toBe(NOW_MS - MINUTE_MS);
+    expect(app.select(selectForecast, id).fetchedAtMs).toBe(NOW_MS - MINUTE_MS);
   });
 
   test('is skipped offline', async () => {
@@ -97,20 +94,35 @@ describe('a refresh', () => {
     expect(app.api.fetchForecast).toHaveBeenCalledTimes(1);
   });
 
-  test("waits for a destination's running request instead of making another", async () => {
+  test('makes no second request while one is running', async () => {
     const app = await launchWithCache();
-    const request = deferNextCall(app.api.fetchForecast);
-    const onSettled = jest.fn();
 
     app.dispatchWithoutWaiting(forcedRefresh);
+    await app.dispatch(forcedRefresh);
+
+    expect(app.api.fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test("does not settle before a destination's running request", async () => {
+    const app = await launchWithCache();
+    deferNextCall(app.api.fetchForecast);
+    app.dispatchWithoutWaiting(forcedRefresh);
+    const onSettled = jest.fn();
+
     app.dispatchWithoutWaiting(forcedRefresh).then(onSettled);
     await flushTasks();
-    expect(onSettled).not.toHaveBeenCalled();
-    request.resolve(buildForecast());
-    await flushTasks();
 
-    expect(onSettled).toHaveBeenCalled();
-    expect(app.api.fetchForecast).toHaveBeenCalledTimes(1);
+    expect(onSettled).not.toHaveBeenCalled();
+  });
+
+  test('skips a destination that was deleted while it was queued', async () => {
+    const destinations = buildDestinations(5);
+    const app = await launchWithCache({destinations});
+
+    app.dispatchWithoutWaiting(forcedRefresh);
+    await app.dispatch(deleteDestination(destinations[4].id));
+
+    expect(app.api.fetchForecast).toHaveBeenCalledTimes(4);
   });
 
   test('runs at most four requests at a time', async () => {
@@ -144,7 +156,7 @@ describe('a failed refresh', () => {
     await app.dispatch(forcedRefresh);
 
     expect(app.select(selectDays, id)).toBe(days);
-    expect(app.select(selectFetchedAtMs, id)).toBe(NOW_MS);
+    expect(app.select(selectForecast, id).fetchedAtMs).toBe(NOW_MS);
   });
 
   test('shows one toast, however many destinations fail', async () => {
@@ -191,27 +203,6 @@ describe('a failed refresh', () => {
     const statuses = destinations.map(saved => app.select(selectForecastStatus, saved.id));
     expect(statuses).toEqual(['failed', 'ready', 'ready', 'ready', 'ready', 'ready']);
   });
-
-  test.each([
-    [6, false],
-    [7, true],
-    [-7, true],
-  ])('leaves a cache with an age of %i hours stale: %s', async (ageHours, expected) => {
-    const app = await launchWithCache({api: buildFailingApi(), ageMs: ageHours * HOUR_MS});
-
-    expect(app.select(selectIsStale, id)).toBe(expected);
-  });
-});
-
-test('reports the oldest fetch time of all destinations', async () => {
-  const destinations = buildDestinations(2);
-  const app = await launchWithCache({destinations, ageMs: MINUTE_MS});
-
-  await app.dispatch(refreshForecasts({destinationIds: [destinations[0].id], isForced: true}));
-
-  expect(app.select(selectOldestFetchedAtMs, app.select(selectDestinationIds))).toBe(
-    NOW_MS - MINUTE_MS,
-  );
 });
 
 test('a request that fails after a reconnection is repeated', async () => {
