@@ -38,7 +38,7 @@ describe('with notifications denied', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  test('the message goes once the rider returns with the permission granted', async () => {
+  test('the message is removed once the rider returns with the permission granted', async () => {
     await controls.setPushPermission('granted');
 
     await returnToForeground();

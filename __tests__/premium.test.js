@@ -26,7 +26,7 @@ async function lapsePremium(controls) {
   await returnToForeground();
 }
 
-describe('after a purchase the rider carries on', () => {
+describe('a purchase resumes the interrupted action', () => {
   test('from "+" to the catalogue', async () => {
     await launchApp({roads: THREE_ROADS});
     await pressButton('Add a road');

@@ -160,9 +160,11 @@ describe('the hourly chart', () => {
     expect(getChart()).toHaveAccessibilityValue({text: /^07:00 · Score 100/});
   });
 
-  test('marks the present hour on today only', async () => {
+  test('marks the current hour today', () => {
     expect(screen.getByText('Now')).toBeVisible();
+  });
 
+  test('marks no current hour tomorrow', async () => {
     await pressDay(2);
 
     expect(screen.queryByText('Now')).toBeNull();

@@ -53,7 +53,7 @@ test('a restart skips onboarding and keeps the saved roads', async () => {
   expect(await findScoredRow('Furka Pass')).toBeVisible();
 });
 
-test('a German phone gets German screens and registers for German pushes', async () => {
+test('a German phone registers for German pushes', async () => {
   setPhoneLanguage('de');
   await startApp();
 

@@ -34,6 +34,13 @@ test('saves a catalogue road after the existing destinations', async () => {
     alertsOn: false,
     sortIndex: 1,
   });
+});
+
+test('lists the catalogue IDs of saved roads, without saved places', async () => {
+  const app = await launchStore({destinations: buildDestinations(1)});
+
+  await app.dispatch(addCatalogRoad('stelvio-pass'));
+
   expect(app.select(selectSavedCatalogIds)).toEqual(['stelvio-pass']);
 });
 

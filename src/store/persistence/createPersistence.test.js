@@ -97,7 +97,7 @@ test('removes a forecast without a destination at launch', async () => {
 });
 
 describe.each(CORRUPT_TEXTS)('the corrupt value %s', text => {
-  test.each(STORED_SLICE_NAMES)('in %s is reported and costs nothing else', async key => {
+  test.each(STORED_SLICE_NAMES)('in %s resets no other slice', async key => {
     const state = await runFirstLaunch();
     await getStorage().setItem(key, text);
 
@@ -108,6 +108,13 @@ describe.each(CORRUPT_TEXTS)('the corrupt value %s', text => {
     );
     const selectOtherSlices = rootState => otherNames.map(name => rootState[name]);
     expect(app.select(selectOtherSlices)).toEqual(selectOtherSlices(state));
+  });
+
+  test.each(STORED_SLICE_NAMES)('in %s is reported', async key => {
+    await getStorage().setItem(key, text);
+
+    const app = await startStore();
+
     expect(app.getToastCode()).toBe('storageReadFailed');
   });
 
@@ -121,7 +128,7 @@ describe.each(CORRUPT_TEXTS)('the corrupt value %s', text => {
   });
 });
 
-test('one invalid destination does not cost the others', async () => {
+test('keeps the valid destinations beside an invalid one', async () => {
   const app = await launchStore({destinations: [first, {...second, lat: 'north'}]});
 
   expect(app.select(selectDestinations)).toEqual([first]);
@@ -153,13 +160,20 @@ describe('a failing read', () => {
     expect(await readStorage()).toEqual({...entries, writeQueue: expect.any(String)});
   });
 
-  test('can be retried', async () => {
+  test('is reported again when its retry fails', async () => {
+    failReadsOf('destinations');
+    const app = await startStore();
+
+    await app.dispatch(retryHydration());
+
+    expect(app.select(selectHydrationStatus)).toBe('failed');
+  });
+
+  test('loses nothing when its retry succeeds', async () => {
     const failingRead = failReadsOf('destinations');
     const app = await startStore();
-    await app.dispatch(retryHydration());
-    expect(app.select(selectHydrationStatus)).toBe('failed');
-
     failingRead.mockRestore();
+
     await app.dispatch(retryHydration());
 
     expect(app.select(selectHydrationStatus)).toBe('ready');

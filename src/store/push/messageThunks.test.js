@@ -33,14 +33,22 @@ test('shows a banner for a push received in the foreground', async () => {
   expect(app.select(selectPushTarget)).toBeNull();
 });
 
-test("opens the banner's day and closes the banner", async () => {
-  const app = await launchWithRoad();
-  await emitPush(app);
+describe('a tap on the banner', () => {
+  let app;
 
-  await app.dispatch(openPushBanner());
+  beforeEach(async () => {
+    app = await launchWithRoad();
+    await emitPush(app);
+    await app.dispatch(openPushBanner());
+  });
 
-  expect(app.select(selectPushTarget)).toEqual(target);
-  expect(app.select(selectPushBanner)).toBeNull();
+  test('opens its day', () => {
+    expect(app.select(selectPushTarget)).toEqual(target);
+  });
+
+  test('closes it', () => {
+    expect(app.select(selectPushBanner)).toBeNull();
+  });
 });
 
 test("opens a tapped push's day", async () => {

@@ -95,12 +95,13 @@ class Phone {
 
 /** A step for a road that is not saved adds that road. */
 const STEP_RUNNERS = {
-  edit: (phone, {catalogId, number}) =>
-    phone.dispatchForRoad(catalogId, id => editDestination(id, {bearingDeg: number})),
-  toggleAlerts: (phone, {catalogId, number}) =>
-    phone.dispatchForRoad(catalogId, id => setAlertsOn(id, number % 2 === 0)),
+  edit: (phone, {catalogId, fieldValue}) =>
+    phone.dispatchForRoad(catalogId, id => editDestination(id, {bearingDeg: fieldValue})),
+  toggleAlerts: (phone, {catalogId, fieldValue}) =>
+    phone.dispatchForRoad(catalogId, id => setAlertsOn(id, fieldValue % 2 === 0)),
   delete: (phone, {catalogId}) => phone.dispatchForRoad(catalogId, deleteDestination),
-  editProfile: (phone, {number}) => phone.store.dispatch(updateProfile({alertThreshold: number})),
+  editProfile: (phone, {fieldValue}) =>
+    phone.store.dispatch(updateProfile({alertThreshold: fieldValue})),
   waitForRequests: phone => phone.waitForRequests(),
   restart: phone => phone.restart(),
   async expireDeviceOnServer(phone) {
@@ -124,7 +125,7 @@ const STEP_RUNNERS = {
 const stepArbitrary = fc.record({
   type: fc.constantFrom(...Object.keys(STEP_RUNNERS)),
   catalogId: fc.constantFrom(...CATALOG_IDS),
-  number: fc.integer(ALERT_THRESHOLD_RANGE),
+  fieldValue: fc.integer(ALERT_THRESHOLD_RANGE),
 });
 const faultArbitrary = fc.constantFrom('none', 'none', 'lostRequest', 'lostResponse');
 

@@ -32,7 +32,12 @@ test('sends nothing before onboarding is finished', async () => {
   const app = await startStore();
   await app.dispatch(updateProfile({ridingStyle: 'sport'}));
   await app.dispatch(requestPushPermission());
+
   expect(app.api.putDevice).not.toHaveBeenCalled();
+});
+
+test('registers the device when onboarding is finished', async () => {
+  const app = await startStore();
 
   await app.dispatch(completeOnboarding());
 
@@ -58,7 +63,7 @@ describe('after onboarding', () => {
     app = await launchStore({destinations});
   });
 
-  test('a launch sends the device record and no unchanged destination', () => {
+  test('a launch sends the device record', () => {
     expect(app.api.putDevice).toHaveBeenCalledWith({
       pushToken: null,
       platform: 'ios',
@@ -69,6 +74,9 @@ describe('after onboarding', () => {
       timeZone: 'Europe/Paris',
       language: 'en',
     });
+  });
+
+  test('a launch sends no unchanged destination', () => {
     expect(listSentNames(app)).toEqual([]);
   });
 
@@ -101,15 +109,22 @@ describe('after onboarding', () => {
     expect(listSentNames(app)).toEqual(['A', 'A']);
   });
 
-  test('a rejected registration is shown and does not loop', async () => {
-    app.api.putDestination.mockRejectedValue(buildServerError(404));
-    app.api.putDevice.mockRejectedValue(buildServerError(422));
+  describe('a rejected registration', () => {
+    beforeEach(async () => {
+      app.api.putDestination.mockRejectedValue(buildServerError(404));
+      app.api.putDevice.mockRejectedValue(buildServerError(422));
+      await renameDestination(app, firstId, 'A');
+    });
 
-    await renameDestination(app, firstId, 'A');
-    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    test('is shown', () => {
+      expect(app.getToastCode()).toBe('profileSyncRejected');
+    });
 
-    expect(app.getToastCode()).toBe('profileSyncRejected');
-    expect(listSentNames(app)).toEqual(['A', 'A']);
+    test('does not loop', async () => {
+      await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+      expect(listSentNames(app)).toEqual(['A', 'A']);
+    });
   });
 
   test('the latest of the edits made during a request follows it', async () => {
