@@ -1,10 +1,11 @@
 """A forecast store that needs no model files and covers every point."""
 
 from dataclasses import fields
-from datetime import UTC, datetime
+from datetime import datetime
 
 import numpy as np
 
+from dev.clock import get_current_hour
 from dev.scenarios import Scenario, Weather, get_fixed_weather
 from dev.varied_weather import generate_day
 from dryline.errors import PointNotCoveredError
@@ -36,7 +37,7 @@ class FakeForecastStore:
         return self.scenario
 
     def get_latest_run_time(self) -> datetime:
-        return datetime.now(UTC).replace(minute=0, second=0, microsecond=0)
+        return get_current_hour()
 
     def _get_weather(self, query: ForecastQuery, local_time: datetime) -> Weather:
         if self.scenario == Scenario.VARIED:

@@ -1,5 +1,6 @@
 """Runs a server command as a subprocess on loopback, for tests, checks and benchmarks."""
 
+import os
 import socket
 import subprocess
 import time
@@ -22,6 +23,15 @@ class RunningServer:
     client: httpx.Client
     process: subprocess.Popen[bytes]
     log_path: Path
+
+
+def build_environment(data_directory: Path) -> dict[str, str]:
+    """Return the environment of a `dryline` subprocess with no rate limit and no gateway."""
+    return os.environ | {
+        "DRYLINE_DATA_DIRECTORY": str(data_directory),
+        "DRYLINE_PUSH_GATEWAY_URL": "",
+        "DRYLINE_RATE_LIMIT_PER_MINUTE": "0",
+    }
 
 
 @contextmanager

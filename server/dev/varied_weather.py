@@ -21,7 +21,7 @@ class DayProfile:
     rain_gust_kph: float = 0
 
 
-# Each point starts this cycle on a different day. Good and bad days alternate, so that any three
+# Each point starts this cycle on a different day. High and low scores alternate, so that any three
 # consecutive days span several score bands.
 DAY_PROFILES = (
     DayProfile(max_temp_c=24, max_wind_kph=10, cloud_pct=12),

@@ -44,7 +44,10 @@ cli.command("import-forecast")(import_forecast)
 
 @cli.command("run-alert-job")
 def run_alert_job_now(
-    delivery: Annotated[bool, typer.Option(help="Send the pending alerts after the check.")] = True,
+    should_deliver: Annotated[
+        bool,
+        typer.Option("--delivery/--no-delivery", help="Send the pending alerts after the check."),
+    ] = True,
 ) -> None:
     """Run one alert check and one delivery."""
     configure_logging()
@@ -58,7 +61,7 @@ def run_alert_job_now(
         summary = run_alert_job(
             session_factory=session_factory,
             forecast_service=ForecastService(forecast_store, place_index),
-            push_sender=create_push_sender(settings) if delivery else None,
+            push_sender=create_push_sender(settings) if should_deliver else None,
             now=datetime.now(UTC),
         )
     typer.echo(summary)

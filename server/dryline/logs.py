@@ -1,4 +1,4 @@
-"""Logging set-up, shared by the commands and their child processes."""
+"""Logging configuration of the commands."""
 
 import logging
 

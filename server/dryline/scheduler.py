@@ -87,7 +87,7 @@ def create_scheduler(
 
 
 def _run_check_process(stop_event: Event) -> None:
-    """The check is CPU-bound. In a thread, it would hold the GIL against every request."""
+    """The check is CPU-bound. In a thread, it would contend with every request for the GIL."""
     with subprocess.Popen(CHECK_COMMAND) as process:
         while process.poll() is None:
             if stop_event.wait(PROCESS_POLL_INTERVAL_SECONDS):

@@ -65,13 +65,15 @@ def normalize_name(name: str) -> str:
 def select_alternate_names(record: GeoNamesRecord) -> Iterator[str]:
     """Yield the alternate names of `record` that a person might type, one for each index key."""
     seen_keys = {"", normalize_name(record["name"])}
-    is_metropolis = int(record["population"]) >= MIN_POPULATION_FOR_ABBREVIATIONS
+    has_abbreviation = int(record["population"]) >= MIN_POPULATION_FOR_ABBREVIATIONS
     for name in record["alternate_names"].split(","):
         # GeoNames writes machine transliterations in lower case ("mu ni hei"). Names in upper
         # case are airport codes, which only for the largest cities are in common use ("NYC").
-        is_noise = name.isascii() and (name.islower() or (name.isupper() and not is_metropolis))
+        is_excluded = name.isascii() and (
+            name.islower() or (name.isupper() and not has_abbreviation)
+        )
         key = normalize_name(name)
-        if not is_noise and key not in seen_keys:
+        if not is_excluded and key not in seen_keys:
             seen_keys.add(key)
             yield name
 

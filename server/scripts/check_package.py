@@ -6,16 +6,16 @@ environment, so the check needs no network.
 
 import subprocess
 import sys
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import httpx
 
-from benchmarks.support import build_environment
+from dev.clock import get_current_hour
 from dev.device_client import DeviceClient
 from dev.grib_writer import write_model_run
-from dev.server_process import run_server_process
+from dev.server_process import build_environment, run_server_process
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 GIT_URL = f"git+{SERVER_DIRECTORY.parent.as_uri()}#subdirectory={SERVER_DIRECTORY.name}"
@@ -50,7 +50,7 @@ def check_installation(requirement: str, working_directory: Path) -> None:
         )
 
     grib_path = working_directory / "run.grib2"
-    run_time = datetime.now(UTC).replace(minute=0, second=0, microsecond=0) - timedelta(days=1)
+    run_time = get_current_hour() - timedelta(days=1)
     write_model_run(grib_path, run_time=run_time, steps=range(0, 145, 6))
     run_command("import-forecast", grib_path)
 

@@ -7,14 +7,18 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
+from dev.clock import get_current_hour
 from dev.data_directory import DEV_DATA_DIRECTORY, create_temporary_data_directory
 from dev.device_client import DEVICE_ID, DeviceClient
+from dev.grib_writer import write_model_run
 from dev.push_sender import RecordingPushSender
 from dryline.app import create_app
 from dryline.database import open_database
+from dryline.forecasts.importing.importer import import_model_run
 from dryline.forecasts.sqlite_store import open_forecast_store
 from dryline.geocoding.place_index import open_place_index
 from dryline.settings import Settings
+from tests.forecasts.builders import GLOBAL_GRID
 
 hypothesis.settings.register_profile("deterministic", derandomize=True, deadline=None)
 hypothesis.settings.load_profile("deterministic")
@@ -53,6 +57,15 @@ def load_rows(session_factory):
 def forecast_store(settings):
     with closing(open_forecast_store(settings.data_directory)) as forecast_store:
         yield forecast_store
+
+
+@pytest.fixture
+def current_global_run(settings, tmp_path):
+    """Import a run that is current by the real clock, and so also in a subprocess."""
+    grib_path = tmp_path / "global.grib2"
+    run_time = get_current_hour()
+    write_model_run(grib_path, run_time=run_time, grid=GLOBAL_GRID)
+    import_model_run([grib_path], data_directory=settings.data_directory, now=run_time)
 
 
 @pytest.fixture

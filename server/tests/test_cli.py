@@ -42,7 +42,8 @@ def test_production_server_has_no_dev_route(start_server):
     assert client.get("/dev/state").status_code == 404
 
 
-def test_log_holds_route_templates_and_no_rider_data(start_server):
+@pytest.fixture
+def server_log(start_server):
     server = start_server()
     device = DeviceClient(server.client, DEVICE_ID)
     device.register()
@@ -53,9 +54,15 @@ def test_log_holds_route_templates_and_no_rider_data(start_server):
     server.process.terminate()
     server.process.wait()
 
-    log = server.log_path.read_text()
-    assert "PUT /devices/{deviceId} 201" in log
-    assert [text for text in (DEVICE_ID, PUSH_TOKEN, "Bormio") if text in log] == []
+    return server.log_path.read_text()
+
+
+def test_log_has_route_templates(server_log):
+    assert "PUT /devices/{deviceId} 201" in server_log
+
+
+def test_log_has_no_rider_data(server_log):
+    assert [text for text in (DEVICE_ID, PUSH_TOKEN, "Bormio") if text in server_log] == []
 
 
 @pytest.mark.parametrize(
@@ -77,7 +84,7 @@ def test_rate_limit_uses_only_the_address_that_a_trusted_proxy_appended(
     assert statuses == expected_statuses
 
 
-def test_acknowledged_write_survives_a_killed_server(start_server):
+def test_acknowledged_write_persists_after_the_server_is_killed(start_server):
     server = start_server()
     DeviceClient(server.client, DEVICE_ID).register()
 

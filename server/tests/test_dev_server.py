@@ -57,7 +57,7 @@ def test_patch_keeps_the_fields_that_it_omits(client):
     assert set_state(client, delayMs=5)["scenario"] == "overcast"
 
 
-def test_forced_failure_spares_health_and_dev_routes(client):
+def test_forced_failure_exempts_health_and_dev_routes(client):
     set_state(client, isFailing=True)
 
     statuses = [client.get(path).status_code for path in (FORECAST_PATH, "/health", "/dev/state")]
@@ -90,12 +90,13 @@ def test_devices_are_listed_as_they_were_sent(client, device):
     assert client.get("/dev/devices").json() == [expected_device]
 
 
-def test_reset_removes_devices_and_pushes(client, device):
+@pytest.mark.parametrize("path", ["/dev/devices", "/dev/pushes"])
+def test_reset_empties_the_list(client, device, path):
     trigger_alert(client, device)
 
     client.post("/dev/reset")
 
-    assert client.get("/dev/devices").json() == client.get("/dev/pushes").json() == []
+    assert client.get(path).json() == []
 
 
 def test_reset_restores_the_real_clock(client):

@@ -11,7 +11,7 @@ def test_health_is_ok_without_a_forecast(client):
 def test_health_reports_the_age_of_a_stale_run(client, forecast_store, monkeypatch, time_machine):
     run_time = datetime(2026, 7, 1, tzinfo=UTC)
     monkeypatch.setattr(forecast_store, "get_latest_run_time", lambda: run_time)
-    time_machine.move_to(datetime(2026, 7, 4, 0, 30, tzinfo=UTC))
+    time_machine.move_to(datetime(2026, 7, 4, 0, 30, tzinfo=UTC), tick=False)
 
     assert client.get("/health").json() == {
         "status": "ok",

@@ -29,13 +29,13 @@ class TestSampleDatabase:
             connection.executescript(SAMPLE_DUMP_PATH.read_text(encoding="utf-8"))
         return settings
 
-    def test_devices_survive_migration(self, load_rows):
+    def test_migration_preserves_devices(self, load_rows):
         assert {(row.time_zone, row.quiet_start) for row in load_rows(Device)} == {
             ("Europe/Rome", time(22)),
             ("Europe/Vienna", time(11, 30)),
         }
 
-    def test_destinations_survive_migration(self, load_rows):
+    def test_migration_preserves_destinations(self, load_rows):
         assert {(row.name, row.bearing_deg, row.shaded) for row in load_rows(Destination)} == {
             ("Stelvio Pass", None, False),
             ("Vršič", 0, True),

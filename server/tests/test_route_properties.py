@@ -1,7 +1,6 @@
 """No input makes a route fail with a server error."""
 
 import json
-from datetime import UTC, datetime
 from itertools import product
 from urllib.parse import quote, urlencode
 
@@ -9,12 +8,8 @@ import hypothesis
 import pytest
 from hypothesis import HealthCheck, given
 from hypothesis import strategies as st
-from typer.testing import CliRunner
 
 from dev.device_client import DESTINATION_ID, build_destination_body, build_device_body
-from dev.grib_writer import write_model_run
-from dryline.cli import cli
-from dryline.forecasts.grid import Grid
 from tests.eccodes import requires_eccodes
 
 DESTINATION_SUBPATH = f"/destinations/{DESTINATION_ID}"
@@ -38,17 +33,6 @@ for_each_put_route = pytest.mark.parametrize(
 )
 
 
-@pytest.fixture
-def global_model_run(settings):
-    grib_path = settings.data_directory / "global.grib2"
-    grid = Grid(south=-90, west=0, lat_step=10, lon_step=10, row_count=19, column_count=36)
-    run_time = datetime.now(UTC).replace(minute=0, second=0, microsecond=0)
-    write_model_run(grib_path, run_time=run_time, grid=grid)
-    runner = CliRunner(env={"DRYLINE_DATA_DIRECTORY": str(settings.data_directory)})
-    result = runner.invoke(cli, ["import-forecast", str(grib_path)])
-    assert result.exit_code == 0, result.output
-
-
 def send_query(client, path, parameters):
     return client.get(f"{path}?{urlencode(parameters, errors='surrogatepass')}")
 
@@ -70,7 +54,7 @@ def test_forecast_handles_any_query(client, parameters):
 
 
 @requires_eccodes
-@pytest.mark.usefixtures("global_model_run")
+@pytest.mark.usefixtures("current_global_run")
 @share_fixtures
 @given(
     lat=st.sampled_from([-90, 90]) | st.floats(-90, 90),

@@ -1,6 +1,6 @@
 """The alert check: compares each road's scores with each device's threshold and stores alerts.
 
-The check is idempotent, so one that was interrupted is simply run again.
+The check is idempotent, so one that was interrupted can run again.
 """
 
 from collections import defaultdict

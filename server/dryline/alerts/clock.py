@@ -1,4 +1,4 @@
-"""A job can outlast a lease or run into quiet hours, so its `now` has to advance."""
+"""A job's `now` advances, because a lease can expire or quiet hours can start while it runs."""
 
 from collections.abc import Callable
 from datetime import datetime, timedelta

@@ -23,16 +23,16 @@ from dryline.alerts.push import PushMessage, PushOutcome, PushSender
 from dryline.alerts.push_text import format_body, format_title
 from dryline.alerts.quiet_hours import is_in_quiet_hours
 from dryline.alerts.road_scores import SCORE_INPUTS
-from dryline.alerts.service import IS_PENDING, drop_expired_alerts, is_unleased
+from dryline.alerts.service import IS_PENDING, build_unleased_condition, drop_expired_alerts
 from dryline.database import SessionFactory
 from dryline.devices.models import Destination, Device
 
 # Longer than the gateway requests of one batch can take before they time out.
 LEASE_DURATION = timedelta(minutes=3)
-# Each takes 48 bytes, and APNs and FCM limit a payload to 4,096.
+# A listed alert takes 48 bytes, and APNs and FCM limit a payload to 4,096.
 MAX_LISTED_ALERT_COUNT = 20
 
-# An alert that fails this stays pending, until the next check updates or cancels it.
+# An alert that does not match stays pending until the next check updates or cancels it.
 MATCHES_CURRENT_SETTINGS = (
     select(Destination.id)
     .join(Device)
@@ -74,7 +74,7 @@ def deliver_alerts(
         return outcome_counts
 
     with session_factory() as session:
-        due_device_ids = select(AlertRecord.device_id).where(_is_due(now))
+        due_device_ids = select(AlertRecord.device_id).where(_build_due_condition(now))
         device_ids = _list_reachable_device_ids(session, Device.id.in_(due_device_ids), now)
     writer = BatchWriter(session_factory)
     for batch in split_into_batches(device_ids, DEVICES_PER_TRANSACTION):
@@ -89,8 +89,8 @@ def deliver_alerts(
     return outcome_counts
 
 
-def _is_due(now: datetime) -> ColumnElement[bool]:
-    return IS_PENDING & (AlertRecord.expires_at > now) & is_unleased(now)
+def _build_due_condition(now: datetime) -> ColumnElement[bool]:
+    return IS_PENDING & (AlertRecord.expires_at > now) & build_unleased_condition(now)
 
 
 def _list_reachable_device_ids(
@@ -118,7 +118,9 @@ def _lease_pushes(
     with writer.begin_transaction() as session:
         reachable_ids = _list_reachable_device_ids(session, Device.id.in_(device_ids), now)
         is_in_batch = (
-            AlertRecord.device_id.in_(reachable_ids) & _is_due(now) & MATCHES_CURRENT_SETTINGS
+            AlertRecord.device_id.in_(reachable_ids)
+            & _build_due_condition(now)
+            & MATCHES_CURRENT_SETTINGS
         )
         rows = session.execute(
             select(Device, AlertRecord)

@@ -37,7 +37,7 @@ class AlertRecord(Base):
     score_inputs: Mapped[str]
     # The end of `ride_date` at the destination, or the time at which a check cancelled the alert.
     expires_at: Mapped[datetime] = mapped_column(UtcDateTime)
-    # Set while a delivery is sending the alert. It runs out if that process is killed.
+    # Set while a delivery is sending the alert. It expires if that process is killed.
     leased_until: Mapped[datetime | None] = mapped_column(UtcDateTime)
     sent_at: Mapped[datetime | None] = mapped_column(UtcDateTime)
 

@@ -16,7 +16,7 @@ DEVICE_RETENTION = timedelta(days=365)
 IS_PENDING = AlertRecord.sent_at.is_(None)
 
 
-def is_unleased(now: datetime) -> ColumnElement[bool]:
+def build_unleased_condition(now: datetime) -> ColumnElement[bool]:
     return AlertRecord.leased_until.is_(None) | (AlertRecord.leased_until <= now)
 
 
@@ -30,7 +30,7 @@ def drop_pending_alerts(session: Session, *, device_id: str, destination_id: str
 
 
 def drop_expired_alerts(*, session_factory: SessionFactory, now: datetime) -> None:
-    is_expired = IS_PENDING & (AlertRecord.expires_at <= now) & is_unleased(now)
+    is_expired = IS_PENDING & (AlertRecord.expires_at <= now) & build_unleased_condition(now)
     _delete_in_batches(session_factory, AlertRecord.device_id, is_expired)
 
 

@@ -71,21 +71,6 @@ class ForecastService:
             expires_at=min(series.expires_at, period.next_midnight),
         )
 
-    def load_hours(
-        self,
-        *,
-        lat: float,
-        lon: float,
-        elevation_m: float | None,
-        now: datetime,
-        day_count: int = FORECAST_DAY_COUNT,
-    ) -> list[HourWeather]:
-        """Return the known hours of `load_forecast`."""
-        forecast = self.load_forecast(
-            lat=lat, lon=lon, elevation_m=elevation_m, now=now, day_count=day_count
-        )
-        return forecast.list_hours()
-
     def get_revision(self) -> Hashable:
         return self._store.get_revision()
 

@@ -16,7 +16,7 @@ database_path = (
 engine = create_database_engine(database_path, enforce_foreign_keys=False)
 
 try:
-    # One immediate transaction: a killed upgrade leaves no trace, and concurrent ones queue.
+    # One immediate transaction: a killed upgrade is rolled back, and concurrent ones serialize.
     with engine.execution_options(transaction_mode="IMMEDIATE").begin() as connection:
         context.configure(connection, target_metadata=Base.metadata, render_as_batch=True)
         context.run_migrations()

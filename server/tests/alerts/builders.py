@@ -87,16 +87,17 @@ class StubForecastService:
     def get_latest_run_time(self):
         return self.run_time
 
-    def load_hours(self, *, lat, lon, elevation_m, now, day_count):
+    def load_forecast(self, *, lat, lon, elevation_m, now, day_count):
         self.load_count += 1
         if lat in self.errors_by_lat:
             raise self.errors_by_lat[lat]
-        return build_hours(
+        hours = build_hours(
             now,
             day_count=day_count,
             time_zone_name=self.time_zone_name,
             get_weather=self._build_row,
         )
+        return SimpleNamespace(list_hours=lambda: hours)
 
     def _build_row(self, local_time):
         gust_penalty = 100 - self.scores.get(local_time.date(), 0)
@@ -108,7 +109,7 @@ class JobRunner:
     def __init__(self, session_factory, push_sender):
         self.session_factory = session_factory
         self.push_sender = push_sender
-        self.forecast = StubForecastService()
+        self.forecast_service = StubForecastService()
 
     def save_devices(self, *devices):
         with begin_write(self.session_factory) as session:
@@ -117,7 +118,7 @@ class JobRunner:
 
     def run_check(self, now=NOW):
         return run_check(
-            session_factory=self.session_factory, forecast_service=self.forecast, now=now
+            session_factory=self.session_factory, forecast_service=self.forecast_service, now=now
         )
 
     def run_delivery(self, now=NOW):
@@ -126,7 +127,7 @@ class JobRunner:
     def run_job(self, now=NOW):
         return run_alert_job(
             session_factory=self.session_factory,
-            forecast_service=self.forecast,
+            forecast_service=self.forecast_service,
             push_sender=self.push_sender,
             now=now,
         )

@@ -6,8 +6,14 @@ from threading import Event, Thread
 
 import pytest
 
-from benchmarks.support import build_environment
+from dev.server_process import build_environment
 from tests.alerts.builders import JobRunner, build_device
+
+
+@pytest.fixture(autouse=True)
+def _freeze_job_clock(monkeypatch):
+    """Keep a job's `now` constant, so that no result depends on the machine's speed."""
+    monkeypatch.setattr("dryline.alerts.clock.monotonic", lambda: 0)
 
 
 @pytest.fixture

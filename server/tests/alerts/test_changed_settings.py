@@ -51,7 +51,7 @@ def test_score_of_a_check_that_overlaps_an_edit_is_not_sent(
 
 
 def test_next_check_sends_the_new_score(runner, push_sender, execute_statement):
-    runner.forecast.get_weather = lambda local_time: {"windKph": 25}
+    runner.forecast_service.get_weather = lambda local_time: {"windKph": 25}
     runner.run_check()
     execute_statement(update(Destination).values(bearing_deg=90))
 

@@ -45,7 +45,7 @@ def sending_job(runner, blocking_gateway, job_environment):
     """A `run-alert-job` process that waits for the gateway, and the notification that it posted."""
     now = datetime.now(UTC)
     runner.save_devices(build_device(quiet_start=time(0), quiet_end=time(0)))
-    runner.forecast.scores = {now.date() + timedelta(days=2): 90}
+    runner.forecast_service.scores = {now.date() + timedelta(days=2): 90}
     runner.run_check(now)
     with subprocess.Popen(JOB_COMMAND, env=job_environment) as process:
         body = blocking_gateway.request_bodies.get(timeout=PROCESS_TIMEOUT_SECONDS)
@@ -174,13 +174,13 @@ def test_destination_removed_between_read_and_write_raises_no_alert(runner, load
 
 def test_alert_cancelled_while_it_is_being_sent_is_not_sent_again(runner, push_sender):
     def cancel_alert():
-        runner.forecast.scores = {SATURDAY: 50}
+        runner.forecast_service.scores = {SATURDAY: 50}
         runner.run_job()
         return PushOutcome.SENT
 
     runner.run_check()
     runner.run_delivery_with(cancel_alert)
-    runner.forecast.scores = {SATURDAY: 90}
+    runner.forecast_service.scores = {SATURDAY: 90}
 
     runner.run_job()
 

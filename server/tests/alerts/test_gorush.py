@@ -133,6 +133,11 @@ def test_token_in_an_error_text_is_not_logged(push_sender, route, caplog):
     assert PUSH_TOKEN not in caplog.text
 
 
-def test_without_a_gateway_url_there_is_no_sender_and_a_warning(caplog):
+def test_without_a_gateway_url_there_is_no_sender():
     assert create_push_sender(Settings(push_gateway_url=None)) is None
+
+
+def test_missing_gateway_url_is_logged(caplog):
+    create_push_sender(Settings(push_gateway_url=None))
+
     assert "DRYLINE_PUSH_GATEWAY_URL is not set" in caplog.text

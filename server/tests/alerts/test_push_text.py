@@ -28,7 +28,7 @@ def send_push(runner, push_sender):
     ],
 )
 def test_push_leads_with_the_best_alert(runner, send_push, language, expected_title, expected_body):
-    runner.forecast.scores = {FRIDAY: 88, SATURDAY: 95, SUNDAY: 90}
+    runner.forecast_service.scores = {FRIDAY: 88, SATURDAY: 95, SUNDAY: 90}
 
     message = send_push(language=language)
 
@@ -36,8 +36,8 @@ def test_push_leads_with_the_best_alert(runner, send_push, language, expected_ti
 
 
 def test_equal_scores_lead_with_the_earliest_day_without_hazards(runner, send_push):
-    runner.forecast.scores = {FRIDAY: 90, SATURDAY: 90, SUNDAY: 90}
-    runner.forecast.get_weather = lambda local_time: {
+    runner.forecast_service.scores = {FRIDAY: 90, SATURDAY: 90, SUNDAY: 90}
+    runner.forecast_service.get_weather = lambda local_time: {
         "hazards": ["ice"] if local_time.date() == FRIDAY else []
     }
 
@@ -53,7 +53,9 @@ def test_equal_scores_lead_with_the_earliest_day_without_hazards(runner, send_pu
 )
 def test_push_names_the_hazards_of_hours_6_to_20(runner, send_push, language, expected_text):
     hazards = {5: ["ice"], 6: ["strongGusts"], 20: ["strongGusts", "heavyRain"], 21: ["snow"]}
-    runner.forecast.get_weather = lambda local_time: {"hazards": hazards.get(local_time.hour, [])}
+    runner.forecast_service.get_weather = lambda local_time: {
+        "hazards": hazards.get(local_time.hour, [])
+    }
 
     assert send_push(language=language).body.endswith(f"10:00 · {expected_text}")
 
@@ -70,7 +72,7 @@ def test_push_names_the_hazards_of_hours_6_to_20(runner, send_push, language, ex
 def test_push_names_the_usual_closure_of_the_ride_date(
     runner, send_push, language, catalog_id, expected_body
 ):
-    runner.forecast.scores = {date(2026, 11, 1): 90}
+    runner.forecast_service.scores = {date(2026, 11, 1): 90}
     destinations = [build_destination(catalog_id=catalog_id)]
 
     message = send_push(NOW.replace(month=10, day=31), language=language, destinations=destinations)

@@ -56,7 +56,7 @@ def test_check_at_23_gives_one_push_at_7(
 ):
     check_time, quiet_end = map(datetime.fromisoformat, (check_text, quiet_end_text))
     runner.save_devices(build_device(time_zone=time_zone))
-    runner.forecast.scores = {check_time.date() + timedelta(days=2): 90}
+    runner.forecast_service.scores = {check_time.date() + timedelta(days=2): 90}
     runner.run_job(check_time)
 
     push_counts = []
@@ -67,7 +67,7 @@ def test_check_at_23_gives_one_push_at_7(
     assert push_counts == [0, 1, 1]
 
 
-def test_held_alert_is_sent_after_a_restart(settings, push_sender):
+def test_deferred_alert_is_sent_after_a_restart(settings, push_sender):
     with open_database(settings.data_directory) as session_factory:
         runner = JobRunner(session_factory, push_sender)
         runner.save_devices(build_device())
@@ -80,7 +80,7 @@ def test_held_alert_is_sent_after_a_restart(settings, push_sender):
     assert len(push_sender.messages) == 1
 
 
-def test_destination_deleted_while_its_alert_is_held_gives_no_push(runner, push_sender):
+def test_destination_deleted_while_its_alert_is_deferred_gives_no_push(runner, push_sender):
     runner.run_job(NOW.replace(hour=23))
     runner.save_devices(build_device(destinations=[]))
 
@@ -89,7 +89,7 @@ def test_destination_deleted_while_its_alert_is_held_gives_no_push(runner, push_
     assert push_sender.messages == []
 
 
-def test_job_that_runs_into_quiet_hours_holds_its_alerts(runner, push_sender):
+def test_quiet_hours_that_start_during_a_job_defer_its_alerts(runner, push_sender):
     with patch("dryline.alerts.clock.monotonic", side_effect=range(0, 600, 60)):
         runner.run_job(NOW.replace(hour=21, minute=58))
 

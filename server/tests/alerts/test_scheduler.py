@@ -14,7 +14,7 @@ from tests.alerts.builders import NOW
 def scheduler(runner, session_factory, push_sender):
     return create_scheduler(
         session_factory=session_factory,
-        forecast_service=runner.forecast,
+        forecast_service=runner.forecast_service,
         push_sender=push_sender,
         stop_event=Event(),
     )
@@ -41,9 +41,9 @@ def test_check_is_due_at_6_and_18_utc(
     runner, scheduler, start_process, time_machine, check_text, now_text, expected_count
 ):
     check_time = datetime.fromisoformat(check_text)
-    runner.forecast.run_time = check_time
+    runner.forecast_service.run_time = check_time
     runner.run_check(check_time)
-    time_machine.move_to(datetime.fromisoformat(now_text))
+    time_machine.move_to(datetime.fromisoformat(now_text), tick=False)
 
     scheduler.get_job("check").func()
 
@@ -54,8 +54,8 @@ def test_check_is_due_at_6_and_18_utc(
 class TestCheckWithoutACurrentRun:
     @pytest.fixture(autouse=True)
     def run_check(self, runner, time_machine, run_time):
-        time_machine.move_to(NOW)
-        runner.forecast.run_time = run_time
+        time_machine.move_to(NOW, tick=False)
+        runner.forecast_service.run_time = run_time
         runner.run_check()
 
     def test_is_not_repeated_before_an_import(self, scheduler, start_process):
@@ -64,7 +64,7 @@ class TestCheckWithoutACurrentRun:
         start_process.assert_not_called()
 
     def test_is_repeated_after_an_import(self, runner, scheduler, start_process):
-        runner.forecast.run_time = NOW
+        runner.forecast_service.run_time = NOW
 
         scheduler.get_job("check").func()
 
@@ -79,7 +79,7 @@ def test_delivery_runs_every_minute(scheduler):
 
 def test_delivery_sends_pending_alerts(runner, scheduler, push_sender, time_machine):
     runner.run_check()
-    time_machine.move_to(NOW)
+    time_machine.move_to(NOW, tick=False)
 
     scheduler.get_job("delivery").func()
 
@@ -99,7 +99,7 @@ def test_cleanup_deletes_old_records_and_unseen_devices(
     runner, scheduler, load_rows, time_machine, elapsed_day_count, expected_models
 ):
     runner.run_job()
-    time_machine.move_to(NOW + timedelta(days=elapsed_day_count))
+    time_machine.move_to(NOW + timedelta(days=elapsed_day_count), tick=False)
 
     scheduler.get_job("cleanup").func()
 

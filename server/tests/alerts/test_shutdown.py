@@ -9,13 +9,11 @@ from time import monotonic, sleep
 import pytest
 from sqlalchemy import update
 
-from dev.grib_writer import write_model_run
 from dev.server_process import run_server_process
 from dryline.alerts.batches import DEVICES_PER_TRANSACTION
 from dryline.alerts.models import AlertCheck, AlertRecord
 from dryline.database import begin_write
 from dryline.devices.models import Device
-from dryline.forecasts.importing.importer import import_model_run
 from tests.alerts.builders import build_devices
 from tests.eccodes import requires_eccodes
 
@@ -42,14 +40,6 @@ def start_server(job_environment):
         yield lambda: stack.enter_context(run_server_process(SERVE_COMMAND, job_environment))
 
 
-@pytest.fixture
-def current_model_run(settings):
-    grib_path = settings.data_directory / "current.grib2"
-    run_time = datetime.now(UTC).replace(minute=0, second=0, microsecond=0)
-    write_model_run(grib_path, run_time=run_time)
-    import_model_run([grib_path], data_directory=settings.data_directory, now=run_time)
-
-
 def test_batch_in_flight_is_recorded_and_the_next_is_not_sent(
     runner, session_factory, start_server, blocking_gateway, load_rows
 ):
@@ -57,7 +47,7 @@ def test_batch_in_flight_is_recorded_and_the_next_is_not_sent(
     runner.save_devices(*build_devices(DEVICES_PER_TRANSACTION))
     with begin_write(session_factory) as session:
         session.execute(update(Device).values(quiet_start=Device.quiet_end))
-    runner.forecast.scores = {now.date() + timedelta(days=2): 90}
+    runner.forecast_service.scores = {now.date() + timedelta(days=2): 90}
     runner.run_check(now)
     server = start_server()
     blocking_gateway.request_bodies.get(timeout=TIMEOUT_SECONDS)
@@ -73,7 +63,7 @@ def test_batch_in_flight_is_recorded_and_the_next_is_not_sent(
 
 
 @requires_eccodes
-@pytest.mark.usefixtures("current_model_run")
+@pytest.mark.usefixtures("current_global_run")
 class TestCheckDueAtStartUp:
     def test_completes_without_a_signal(self, start_server, load_rows):
         start_server()

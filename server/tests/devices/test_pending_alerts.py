@@ -10,9 +10,7 @@ from dryline.alerts.models import AlertRecord
 
 @pytest.fixture
 def forecast_store():
-    forecast_store = FakeForecastStore()
-    forecast_store.scenario = Scenario.ALERT_DAY
-    return forecast_store
+    return FakeForecastStore(Scenario.ALERT_DAY)
 
 
 @pytest.fixture(autouse=True)

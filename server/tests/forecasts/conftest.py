@@ -50,7 +50,10 @@ def forecast_service(forecast_store, place_index):
 @pytest.fixture
 def load_hours(forecast_service):
     def load_point_hours(point=CENTER, *, elevation_m=None, now=RUN_TIME, **options):
-        return forecast_service.load_hours(**point, elevation_m=elevation_m, now=now, **options)
+        forecast = forecast_service.load_forecast(
+            **point, elevation_m=elevation_m, now=now, **options
+        )
+        return forecast.list_hours()
 
     return load_point_hours
 

@@ -9,7 +9,7 @@ from tests.forecasts.builders import GLOBAL_GRID, RUN_TIME, get_time
 
 @pytest.fixture
 def run_command(settings, time_machine):
-    time_machine.move_to(RUN_TIME)
+    time_machine.move_to(RUN_TIME, tick=False)
     runner = CliRunner(env={"DRYLINE_DATA_DIRECTORY": str(settings.data_directory)})
     return lambda *arguments: runner.invoke(cli, ["import-forecast", *map(str, arguments)])
 
@@ -62,7 +62,7 @@ class TestValidRun:
         self, run_command, write_file, import_run, time_machine, newer_run_hour, expected
     ):
         import_run(run_hour=newer_run_hour)
-        time_machine.move_to(get_time(newer_run_hour))
+        time_machine.move_to(get_time(newer_run_hour), tick=False)
 
         result = run_command(write_file(build_run_messages([0, 6])))
 

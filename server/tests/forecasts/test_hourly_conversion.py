@@ -40,7 +40,7 @@ def assert_hours_equal(actual, expected):
             {(0, 3): 10, (3, 6): 20}, [10] * 3 + [20] * 3, id="an interval fills its hours"
         ),
         pytest.param(
-            {(0, 3): 10, (0, 6): 20}, [10] * 3 + [20] * 3, id="the shortest interval wins"
+            {(0, 3): 10, (0, 6): 20}, [10] * 3 + [20] * 3, id="the shortest interval is used"
         ),
         pytest.param(
             {(0, 0): 0, (3, 3): 30, (0, 3): 99},
@@ -51,7 +51,7 @@ def assert_hours_equal(actual, expected):
         pytest.param(
             {(0, 0): 1, (2, 2): nan, (4, 4): 1, (5, 5): 1},
             [1, nan, nan, nan, 1],
-            id="a missing value is not bridged",
+            id="a missing value is not interpolated",
         ),
     ],
 )
@@ -86,7 +86,7 @@ def test_backfill_applies_the_first_value_to_the_first_step():
         pytest.param(
             {(0, 1): 5, (0, 2): 4.9, (0, 3): 5}, [5, 0, 0], id="packing noise is not precipitation"
         ),
-        pytest.param({(0, 3): 0.01}, [0, 0.01, 0], id="drizzle survives rounding"),
+        pytest.param({(0, 3): 0.01}, [0, 0.01, 0], id="rounding preserves small amounts"),
     ],
 )
 def test_accumulations_become_hourly_amounts(amounts_by_interval, expected):

@@ -114,7 +114,7 @@ def test_store_stops_growing_once_days_expire(import_run, count_stored_bytes):
     assert count_stored_bytes() == byte_count
 
 
-class TestAbandonedGrid:
+class TestGridThatIsNoLongerImported:
     OTHER_GRID = replace(DEFAULT_GRID, south=0)
 
     def test_its_cells_are_removed_once_all_hours_expire(self, import_run, count_stored_bytes):

@@ -37,5 +37,5 @@ def test_score_and_window_match_the_case(case, riding_style):
     window = (
         [f"{result.window_start:%H:%M}", f"{result.window_end:%H:%M}"] if result else [None, None]
     )
-    assert (result and result.score) == case["expectedScores"][riding_style]
+    assert (result.score if result else None) == case["expectedScores"][riding_style]
     assert window == case["expectedWindow"]

@@ -13,7 +13,7 @@ from dryline.forecasts.importing.fields import Field, convert_values, parse_fiel
 from dryline.forecasts.importing.grib_filter import read_messages
 from dryline.forecasts.importing.spool import FieldSpool
 
-# Each thread drives one grib_filter process. More would take the CPU from a running server.
+# Each thread runs one grib_filter process. More would take the CPU from a running server.
 DECODER_THREAD_COUNT = 2
 
 

@@ -1,4 +1,4 @@
-"""Runs ecCodes' `grib_filter`, which prints the keys and values of the messages that we select."""
+"""Runs ecCodes' `grib_filter`, which prints the keys and values of the selected messages."""
 
 import subprocess
 from collections.abc import Generator, Iterator

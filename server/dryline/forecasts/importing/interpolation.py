@@ -44,9 +44,9 @@ def create_unknown_values(fields: ValuesByInterval, epoch_hours: range) -> NDArr
 
 
 def _assign_fields_to_hours(fields: ValuesByInterval) -> dict[int, NDArray[np.float32]]:
-    """An average or a maximum applies to each hour of its interval; the shortest interval wins.
+    """An average or a maximum applies to each hour of its interval.
 
-    It is not used at a step that also has an instantaneous field.
+    A shorter interval takes precedence, and one that ends at an instantaneous field is ignored.
     """
     instant_samples = {start: values for (start, end), values in fields.items() if start == end}
     interval_samples = {}

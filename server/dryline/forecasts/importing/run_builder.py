@@ -19,7 +19,7 @@ from dryline.forecasts.importing.variables import Variable, describe_variable
 # No response reaches further into a current run. The 2 extra hours are for a daylight-saving
 # change and for the last hour's chance of rain.
 MAX_LEAD_HOURS = MAX_RUN_AGE_HOURS + FORECAST_DAY_COUNT * 24 + 2
-# A run with a wrong date in the future would outrank every real run until that date.
+# A run with a wrong date in the future would supersede every real run until that date.
 MAX_FUTURE_RUN_HOURS = 48
 
 
@@ -68,25 +68,25 @@ def _find_epoch_hours(spool: FieldSpool, run_hour: int) -> range:
     return epoch_hours
 
 
-def _check_model(field: Field, first: Field) -> None:
-    if field.centre != first.centre:
+def _check_model(field: Field, reference: Field) -> None:
+    if field.centre != reference.centre:
         raise ForecastImportError(
             f"{field.path}: different models: {field.variable} is from centre {field.centre}, "
-            f"but {first.path} is from centre {first.centre}"
+            f"but {reference.path} is from centre {reference.centre}"
         )
-    if field.grid != first.grid:
+    if field.grid != reference.grid:
         raise ForecastImportError(
             f"{field.path}: different grids: {field.variable} has {field.grid}, "
-            f"but {first.path} has {first.grid}"
+            f"but {reference.path} has {reference.grid}"
         )
 
 
-def _check_run_time(field: Field, first: Field, now: datetime) -> None:
-    if field.run_time != first.run_time:
+def _check_run_time(field: Field, reference: Field, now: datetime) -> None:
+    if field.run_time != reference.run_time:
         raise ForecastImportError(
             f"{field.path}: different runs: {field.variable} is from "
-            f"{format_utc_time(field.run_time)}, but {first.variable} in {first.path} is from "
-            f"{format_utc_time(first.run_time)}. Import one run at a time"
+            f"{format_utc_time(field.run_time)}, but {reference.variable} in {reference.path} "
+            f"is from {format_utc_time(reference.run_time)}. Import one run at a time"
         )
     if field.run_time > now + timedelta(hours=MAX_FUTURE_RUN_HOURS):
         raise ForecastImportError(

@@ -98,7 +98,7 @@ def _extend_grid(grid: StoredGrid, run: ModelRun, now: datetime) -> None:
 
 
 def _delete_expired_cells(session: Session, now: datetime) -> None:
-    """Empty the grids that are no longer imported. Their rows remain, to tell 503 from 404."""
+    """Empty the grids that are no longer imported. Their rows remain, so that they give 503."""
     expired_grid_ids = select(StoredGrid.id).where(
         StoredGrid.stop_hour <= to_epoch_hour(now) - RETENTION_HOURS
     )
@@ -110,7 +110,7 @@ def _load_batch(
 ) -> CellBatch:
     rows = session.execute(
         select(StoredCell.cell_index, StoredCell.terrain_elevation_m, StoredCell.records).where(
-            _match_cells(grid, cell_indexes)
+            _build_cell_condition(grid, cell_indexes)
         )
     ).all()
     batch_indexes = [cell_indexes.index(row.cell_index) for row in rows]
@@ -142,7 +142,7 @@ def _merge_terrain(newer: CellBatch, older: CellBatch) -> NDArray[np.float32]:
 def _replace_batch(
     session: Session, grid: StoredGrid, cell_indexes: range, batch: CellBatch
 ) -> None:
-    session.execute(delete(StoredCell).where(_match_cells(grid, cell_indexes)))
+    session.execute(delete(StoredCell).where(_build_cell_condition(grid, cell_indexes)))
     rows = [
         {
             "grid_id": grid.id,
@@ -156,6 +156,6 @@ def _replace_batch(
         session.execute(insert(StoredCell), rows)
 
 
-def _match_cells(grid: StoredGrid, cell_indexes: range) -> ColumnElement[bool]:
+def _build_cell_condition(grid: StoredGrid, cell_indexes: range) -> ColumnElement[bool]:
     is_in_batch = StoredCell.cell_index.between(cell_indexes[0], cell_indexes[-1])
     return (StoredCell.grid_id == grid.id) & is_in_batch
