@@ -9,10 +9,12 @@ import {createDevServices} from '../dev/devServices';
 import {createPreviewServices} from '../dev/preview/previewServices';
 import {App} from '../src/App';
 import {findRoad} from '../src/catalog';
+import {decodeRecord} from '../src/store/persistence/storageFormat';
 import {setUpDevServer} from './devServer';
 import {
   buildCachedForecast,
   buildDestination,
+  getStorage,
   NOW_MS,
   seedStorage,
   setAppState,
@@ -40,14 +42,29 @@ export function setPhoneLanguage(languageCode) {
 const waitForStorageWrites = () =>
   act(() => new Promise(resolve => setTimeout(resolve, STORAGE_WRITE_DELAY_MS)));
 
-/** The App keeps rendering, from timers and responses, while a test awaits one of these calls. */
-function wrapRequestsInAct(devServer) {
-  const {setState, runAlertJob, listPushes} = devServer;
-  return Object.assign(devServer, {
-    setState: async changes => act(() => setState(changes)),
-    runAlertJob: async () => act(runAlertJob),
-    listPushes: async () => act(listPushes),
+/** Like setUpDevServer, for tests in which a mounted App shares the server. */
+function setUpAppServer() {
+  const devServer = setUpDevServer();
+  const previousDeviceIds = new Set();
+
+  // A test's last write can reach the server after the next test has reset it.
+  afterEach(async () => {
+    previousDeviceIds.add(decodeRecord(await getStorage().getItem('deviceId'), 'deviceId'));
   });
+
+  return {
+    get url() {
+      return devServer.url;
+    },
+    async listDevices() {
+      const devices = await devServer.listDevices();
+      return devices.filter(({id}) => !previousDeviceIds.has(id));
+    },
+    // The App keeps rendering, from timers and responses, while a test awaits one of these calls.
+    setState: async changes => act(() => devServer.setState(changes)),
+    runAlertJob: async () => act(devServer.runAlertJob),
+    listPushes: async () => act(devServer.listPushes),
+  };
 }
 
 /**
@@ -55,7 +72,7 @@ function wrapRequestsInAct(devServer) {
  * 08:00 on Saturday 4 July 2026 in the Alps. Call it at the file's top level.
  */
 export function setUpAppTests() {
-  const devServer = wrapRequestsInAct(setUpDevServer());
+  const devServer = setUpAppServer();
 
   beforeEach(async () => {
     clearAllMockStorages();
